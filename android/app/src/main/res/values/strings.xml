@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Lullcut</string>
+    <string name="app_name" translatable="false">Lullcut</string>
 </resources>
