@@ -1,0 +1,15 @@
+import { preferencesSchema, type Preferences } from '../domain/preferences';
+import { getPreferences } from '../domain/records';
+import type { ServiceContext } from './ServiceContext';
+
+export class PreferencesService {
+  constructor(private readonly context: ServiceContext) {}
+
+  async updatePreferences(changes: Partial<Preferences>): Promise<void> {
+    await this.context.storage.commit(records => ({
+      preferences: [
+        preferencesSchema.parse({ ...getPreferences(records), ...changes }),
+      ],
+    }));
+  }
+}
