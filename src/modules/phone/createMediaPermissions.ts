@@ -1,11 +1,11 @@
 import { Platform } from 'react-native';
 import {
-  check,
+  checkMultiple,
   openSettings,
   type Permission,
   PERMISSIONS,
   type PermissionStatus,
-  request,
+  requestMultiple,
   RESULTS,
 } from 'react-native-permissions';
 import type { MediaPermissions } from '../MediaPermissions';
@@ -13,14 +13,19 @@ import type { MediaPermissions } from '../MediaPermissions';
 /** From Android 10, an app adds to MediaStore without a permission. */
 const SCOPED_STORAGE_API_LEVEL = 29;
 
-function getSavePermission(): Permission | null {
-  if (Platform.OS === 'android') {
-    return Platform.Version < SCOPED_STORAGE_API_LEVEL
-      ? PERMISSIONS.ANDROID.WRITE_EXTERNAL_STORAGE
-      : null;
+function getRequiredPermissions(): Permission[] {
+  if (Platform.OS !== 'android') {
+    // Add-only access allows neither an album nor playing the saved video.
+    return [PERMISSIONS.IOS.PHOTO_LIBRARY];
   }
-  // Add-only access allows neither an album nor playing the saved video.
-  return PERMISSIONS.IOS.PHOTO_LIBRARY;
+  // Playing and sharing an export need read access, which Android 8 and 9
+  // grant only if it is requested too. Both share one dialog.
+  return Platform.Version < SCOPED_STORAGE_API_LEVEL
+    ? [
+        PERMISSIONS.ANDROID.WRITE_EXTERNAL_STORAGE,
+        PERMISSIONS.ANDROID.READ_EXTERNAL_STORAGE,
+      ]
+    : [];
 }
 
 function isGranted(status: PermissionStatus): boolean {
@@ -28,11 +33,20 @@ function isGranted(status: PermissionStatus): boolean {
 }
 
 export function createMediaPermissions(): MediaPermissions {
-  const permission = getSavePermission();
+  const permissions = getRequiredPermissions();
+
+  async function resolveAccess(
+    getStatuses: typeof checkMultiple,
+  ): Promise<boolean> {
+    return (
+      permissions.length === 0 ||
+      Object.values(await getStatuses(permissions)).every(isGranted)
+    );
+  }
+
   return {
-    hasAccess: async () => !permission || isGranted(await check(permission)),
-    requestAccess: async () =>
-      !permission || isGranted(await request(permission)),
+    hasAccess: () => resolveAccess(checkMultiple),
+    requestAccess: () => resolveAccess(requestMultiple),
     openSettings: () => openSettings('application'),
   };
 }

@@ -1,9 +1,9 @@
 import { Platform } from 'react-native';
 import {
-  check,
+  checkMultiple,
   openSettings,
   PERMISSIONS,
-  request,
+  requestMultiple,
 } from 'react-native-permissions';
 import { createMediaPermissions } from '../createMediaPermissions';
 
@@ -22,15 +22,25 @@ beforeEach(() => jest.clearAllMocks());
 test('requests read-write Photos access on iOS', async () => {
   await createPermissionsOn('ios', '18.0').requestAccess();
 
-  expect(request).toHaveBeenCalledWith(PERMISSIONS.IOS.PHOTO_LIBRARY);
+  expect(requestMultiple).toHaveBeenCalledWith([PERMISSIONS.IOS.PHOTO_LIBRARY]);
 });
 
-test('requests storage access on Android 9', async () => {
+test('requests read and write access to storage on Android 9', async () => {
   await createPermissionsOn('android', 28).requestAccess();
 
-  expect(request).toHaveBeenCalledWith(
+  expect(requestMultiple).toHaveBeenCalledWith([
     PERMISSIONS.ANDROID.WRITE_EXTERNAL_STORAGE,
-  );
+    PERMISSIONS.ANDROID.READ_EXTERNAL_STORAGE,
+  ]);
+});
+
+test('has no access on Android 9 with only one of the two', async () => {
+  checkMultiple.mockResolvedValue({
+    [PERMISSIONS.ANDROID.WRITE_EXTERNAL_STORAGE]: 'granted',
+    [PERMISSIONS.ANDROID.READ_EXTERNAL_STORAGE]: 'denied',
+  });
+
+  expect(await createPermissionsOn('android', 28).hasAccess()).toBe(false);
 });
 
 test('has access on Android 10 without asking the OS', async () => {
@@ -38,14 +48,14 @@ test('has access on Android 10 without asking the OS', async () => {
 
   expect(await permissions.hasAccess()).toBe(true);
   expect(await permissions.requestAccess()).toBe(true);
-  expect(check).not.toHaveBeenCalled();
-  expect(request).not.toHaveBeenCalled();
+  expect(checkMultiple).not.toHaveBeenCalled();
+  expect(requestMultiple).not.toHaveBeenCalled();
 });
 
 test('checks access without prompting', async () => {
   await createPermissionsOn('ios', '18.0').hasAccess();
 
-  expect(request).not.toHaveBeenCalled();
+  expect(requestMultiple).not.toHaveBeenCalled();
 });
 
 test.each([
@@ -55,8 +65,9 @@ test.each([
   ['blocked', false],
   ['unavailable', false],
 ])('maps the status %s to %s', async (status, expectedAccess) => {
-  check.mockResolvedValue(status);
-  request.mockResolvedValue(status);
+  const statuses = { [PERMISSIONS.IOS.PHOTO_LIBRARY]: status };
+  checkMultiple.mockResolvedValue(statuses);
+  requestMultiple.mockResolvedValue(statuses);
   const permissions = createPermissionsOn('ios', '18.0');
 
   expect(await permissions.hasAccess()).toBe(expectedAccess);
