@@ -8,8 +8,7 @@
         tools:node="replace" />
     <uses-permission
         android:name="android.permission.READ_EXTERNAL_STORAGE"
-        android:maxSdkVersion="28"
-        tools:node="replace" />
+        android:maxSdkVersion="28" />
 
     <application
         android:name=".MainApplication"
