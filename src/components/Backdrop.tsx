@@ -1,0 +1,53 @@
+import { useEffect, type ReactElement } from 'react';
+import { BackHandler, Platform, Pressable, StyleSheet } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { colors, TRANSITION_MS } from '../theme/tokens';
+
+interface BackdropProps {
+  /** Leaves the screen behind readable. */
+  isLight?: boolean;
+  onPress?(): void;
+  /** Called for Android's back button, in place of leaving the screen. */
+  onBack(): void;
+}
+
+/** Dims and blocks the screen behind a sheet or a dialog. */
+export function Backdrop({
+  isLight = false,
+  onPress,
+  onBack,
+}: BackdropProps): ReactElement {
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [onBack]);
+
+  return (
+    <Animated.View
+      aria-hidden
+      entering={FadeIn.duration(TRANSITION_MS)}
+      exiting={FadeOut.duration(TRANSITION_MS)}
+      style={[StyleSheet.absoluteFill, isLight ? styles.light : styles.dark]}
+    >
+      <Pressable
+        focusable={false}
+        onPress={onPress}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  light: { backgroundColor: colors.backdropLight },
+  dark: { backgroundColor: colors.backdrop },
+});
