@@ -1,0 +1,136 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card, Divider } from '../../components/Card';
+import { RunningExportBanner } from '../../components/RunningExportBanner';
+import { Screen, ScreenBody } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { isExportable, type Project } from '../../domain/project';
+import { useIsSourceMissing } from '../../hooks/useIsSourceMissing';
+import { usePlayback } from '../../hooks/usePlayback';
+import { useProject } from '../../hooks/useRecords';
+import type { RouteProps } from '../../navigation/routes';
+import { AdvancedSheet } from './AdvancedSheet';
+import { AnalysisSheet } from './AnalysisSheet';
+import { EditorFooter } from './EditorFooter';
+import { SourcePreview } from './SourcePreview';
+import { StatsBar } from './StatsBar';
+import { Timeline } from './Timeline';
+import { TimelinePlaceholder } from './TimelinePlaceholder';
+import { TransportBar } from './TransportBar';
+import { useAnalysis } from './useAnalysis';
+import { useEdit } from './useEdit';
+import { useEditorLayout } from './useEditorLayout';
+
+function Editor({ project }: { project: Project }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isSourceMissing = useIsSourceMissing(project);
+  const analysis = useAnalysis(project);
+  const edit = useEdit(project, analysis.loudness);
+  const playback = usePlayback(project.durationMs);
+  const [isAdvancedOpen, setIsAdvancedOpen] = useState(false);
+  const layout = useEditorLayout(project, isAdvancedOpen);
+  useEffect(
+    () => playback.setSegments(edit.segments),
+    [playback, edit.segments],
+  );
+
+  const { loudness, failureCode } = analysis;
+  // The stored cuts stay visible while the loudness loads or its source is gone.
+  const hasTimeline =
+    project.editSummary !== null &&
+    (loudness !== null || failureCode === null || isSourceMissing);
+  const canExport =
+    isExportable(project) && edit.stats?.keptMs !== 0 && !isSourceMissing;
+
+  const overlay =
+    project.status === 'analyzing' ? (
+      <AnalysisSheet project={project} />
+    ) : (
+      isAdvancedOpen && (
+        <AdvancedSheet
+          durationMs={project.durationMs}
+          edit={edit}
+          onClose={() => setIsAdvancedOpen(false)}
+          onLayout={layout.measureSheet}
+        />
+      )
+    );
+  const exportButton = (
+    <Button
+      size="small"
+      variant="light"
+      label={t('export.title')}
+      disabled={!canExport}
+      onPress={() => navigation.navigate('Export', { projectId: project.id })}
+    />
+  );
+
+  return (
+    <Screen overlay={overlay}>
+      <ScreenHeader title={project.name} action={exportButton} />
+      <RunningExportBanner />
+      <ScreenBody onLayout={layout.measureBody}>
+        <View style={layout.previewStyle}>
+          <SourcePreview
+            project={project}
+            playback={playback}
+            isSourceMissing={isSourceMissing}
+          />
+        </View>
+        <TransportBar
+          playback={playback}
+          edit={edit}
+          isSourceMissing={isSourceMissing}
+        />
+        <Card style={styles.timelineCard}>
+          {hasTimeline ? (
+            <Timeline
+              projectId={project.id}
+              loudness={loudness}
+              edit={edit}
+              playback={playback}
+            />
+          ) : (
+            <TimelinePlaceholder
+              hasAudio={project.hasAudio}
+              isSourceMissing={isSourceMissing}
+              failureCode={failureCode}
+            />
+          )}
+          {project.hasAudio && !isAdvancedOpen && (
+            <>
+              <Divider />
+              <StatsBar durationMs={project.durationMs} stats={edit.stats} />
+            </>
+          )}
+        </Card>
+      </ScreenBody>
+      {isAdvancedOpen ? (
+        <View style={layout.sheetSpacerStyle} />
+      ) : (
+        <EditorFooter
+          project={project}
+          analysis={analysis}
+          edit={edit}
+          isSourceMissing={isSourceMissing}
+          onOpenAdvanced={() => setIsAdvancedOpen(true)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function EditorScreen({
+  route,
+}: RouteProps<'Editor'>): ReactElement | undefined {
+  const project = useProject(route.params.projectId);
+  return project && <Editor key={project.id} project={project} />;
+}
+
+const styles = StyleSheet.create({
+  timelineCard: { flexGrow: 1 },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Footnote } from '../../components/Footnote';
+import { IconTile } from '../../components/IconTile';
+import { Message } from '../../components/Message';
+import { OpenSettingsButton } from '../../components/OpenSettingsButton';
+import { RunningExportBanner } from '../../components/RunningExportBanner';
+import { ScreenFooter } from '../../components/Screen';
+import { hasReusableRender, type ExportJob } from '../../domain/exportJob';
+import type { Project } from '../../domain/project';
+import { OutputStage } from './OutputStage';
+
+interface ExportFailureProps {
+  project: Project;
+  job: ExportJob;
+  onRetry(): void;
+  onChangeOptions(): void;
+}
+
+export function ExportFailure({
+  project,
+  job,
+  onRetry,
+  onChangeOptions,
+}: ExportFailureProps): ReactElement {
+  const { t } = useTranslation();
+  const errorCode = job.errorCode ?? 'UNEXPECTED';
+  const isRendered = hasReusableRender(job, project);
+  return (
+    <>
+      <RunningExportBanner />
+      <OutputStage
+        project={project}
+        job={job}
+        overlay={<IconTile icon="alert-circle" tone="error" size={64} />}
+      >
+        <Message
+          title={t(isRendered ? 'export.saveFailed' : 'export.failed')}
+          detail={t(`errors.${errorCode}`)}
+        />
+      </OutputStage>
+      <ScreenFooter>
+        {isRendered && (
+          <Footnote icon="checkmark-circle" text={t('export.renderKept')} />
+        )}
+        <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
+        {errorCode === 'PERMISSION_DENIED' && (
+          <OpenSettingsButton variant="secondary" />
+        )}
+        <Button
+          size="small"
+          variant="link"
+          label={t('export.changeOptions')}
+          onPress={onChangeOptions}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
