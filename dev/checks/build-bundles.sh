@@ -15,12 +15,14 @@ mkdir -p "$output_directory"
 for platform in android ios; do
   bundle="$output_directory/$platform.js"
   npx react-native bundle --platform "$platform" --dev false --entry-file index.js \
-    --bundle-output "$bundle" --sourcemap-output "$bundle.map" --sourcemap-sources-root "$(pwd -P)"
+    --bundle-output "$bundle" --sourcemap-output "$bundle.map"
 
   node - "$bundle.map" <<'JS'
 const sourceMapPath = process.argv[2];
 const { sources } = JSON.parse(require('node:fs').readFileSync(sourceMapPath, 'utf8'));
-const developmentModules = sources.filter(source => /^(dev|e2e)\//.test(source));
+const developmentModules = sources
+  .map(source => require('node:path').relative('.', source))
+  .filter(source => /^(dev|e2e)\//.test(source));
 if (developmentModules.length > 0) {
   console.error(`${sourceMapPath} lists development modules: ${developmentModules.join(', ')}`);
   process.exit(1);
