@@ -11,28 +11,33 @@ const WORKLET_SOURCE_PATTERN =
   /['"]worklet['"]|react-native-(reanimated|gesture-handler|worklets)/;
 
 /** Reanimated and Gesture Handler need the closures that this plugin records. */
-const workletsPlugin: Plugin = {
-  name: 'worklets',
-  transform: {
-    filter: {
-      id: { include: /\.(js|tsx?)$/, exclude: /node_modules\/\.vite\// },
-      code: WORKLET_SOURCE_PATTERN,
+function createWorkletsPlugin(idFilter: {
+  include: RegExp;
+  exclude?: RegExp;
+}): Plugin {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: {
+        id: idFilter,
+        code: WORKLET_SOURCE_PATTERN,
+      },
+      async handler(code, filename) {
+        const result = await transformAsync(code, {
+          filename,
+          cwd: PROJECT_DIRECTORY,
+          configFile: false,
+          sourceMaps: true,
+          parserOpts: { plugins: ['jsx', 'typescript'] },
+          plugins: [
+            ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+          ],
+        });
+        return { code: result?.code ?? code, map: result?.map };
+      },
     },
-    async handler(code, filename) {
-      const result = await transformAsync(code, {
-        filename,
-        cwd: PROJECT_DIRECTORY,
-        configFile: false,
-        sourceMaps: true,
-        parserOpts: { plugins: ['jsx', 'typescript'] },
-        plugins: [
-          ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
-        ],
-      });
-      return { code: result?.code ?? code, map: result?.map };
-    },
-  },
-};
+  };
+}
 
 interface ViteOptions {
   port: number;
@@ -66,11 +71,13 @@ export function createViteConfig(options: ViteOptions): InlineConfig {
         resolve: { extensions: EXTENSIONS },
         moduleTypes: { '.js': 'jsx' },
         transform: { jsx },
-        plugins: [workletsPlugin],
+        plugins: [
+          createWorkletsPlugin({ include: /node_modules\/.*\.(js|tsx?)$/ }),
+        ],
       },
     },
     plugins: [
-      workletsPlugin,
+      createWorkletsPlugin({ include: /\.tsx?$/, exclude: /node_modules/ }),
       {
         name: 'preview-app',
         configureServer(server) {
