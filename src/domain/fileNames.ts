@@ -1,6 +1,7 @@
 import sanitizeFileName from 'sanitize-filename';
 
-const EXTENSION_PATTERN = /\.[a-z0-9]{1,5}$/i;
+/** Requires a letter, so that the end of `2026.01.15` is not an extension. */
+const EXTENSION_PATTERN = /\.\d?[a-z][a-z\d]{0,3}$/i;
 /** At 4 UTF-8 bytes each, this leaves room within the 255-byte name limit. */
 const MAX_NAME_CODE_POINTS = 50;
 

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { clamp } from '../utils/clamp';
-import { hasOverlap, timeRangeSchema, type TimeRange } from './timeRange';
+import {
+  hasOverlap,
+  subtractRanges,
+  timeRangeSchema,
+  type TimeRange,
+} from './timeRange';
 
 export interface SettingRange {
   min: number;
@@ -36,6 +41,7 @@ export const editSettingsSchema = advancedSettingsSchema.extend({
 });
 /** The settings that determine the exported file. */
 export type EditSettings = z.infer<typeof editSettingsSchema>;
+const EDIT_SETTING_NAMES = editSettingsSchema.keyof().options;
 
 export const projectSettingsSchema = editSettingsSchema.extend({
   projectId: z.uuid(),
@@ -57,10 +63,8 @@ export function createProjectSettings(
 }
 
 export function isSameEdit(first: EditSettings, second: EditSettings): boolean {
-  // Parsing drops the other fields and puts the keys in the schema's order.
-  return (
-    JSON.stringify(editSettingsSchema.parse(first)) ===
-    JSON.stringify(editSettingsSchema.parse(second))
+  return EDIT_SETTING_NAMES.every(
+    name => JSON.stringify(first[name]) === JSON.stringify(second[name]),
   );
 }
 
@@ -84,7 +88,9 @@ export function addForcedKeepRange(
     startMs: clamp(cut.startMs - settings.paddingMs, 0, durationMs),
     endMs: clamp(cut.endMs + settings.paddingMs, 0, durationMs),
   };
-  return [...removeForcedKeepRange(settings, silentRun), silentRun].sort(
-    (first, second) => first.startMs - second.startMs,
-  );
+  const { forcedKeepRanges } = settings;
+  return [
+    ...forcedKeepRanges,
+    ...subtractRanges([silentRun], forcedKeepRanges),
+  ].sort((first, second) => first.startMs - second.startMs);
 }

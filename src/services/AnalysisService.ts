@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { AppError } from '../domain/errors';
 import type { Loudness } from '../domain/loudness';
 import type { Project } from '../domain/project';
@@ -16,10 +15,8 @@ import {
 } from '../domain/segments';
 import {
   addForcedKeepRange,
-  projectSettingsSchema,
   removeForcedKeepRange,
   type EditSettings,
-  type ProjectSettings,
 } from '../domain/settings';
 import type { TimeRange } from '../domain/timeRange';
 import { throwIfAborted } from './cancellation';
@@ -29,12 +26,11 @@ import type { ProjectTaskQueue } from './ProjectTaskQueue';
 import type { ServiceContext } from './ServiceContext';
 import type { Changes } from './storage/StorageService';
 
-function parseSettings(settings: ProjectSettings): ProjectSettings {
-  const result = projectSettingsSchema.safeParse(settings);
-  if (!result.success) {
-    throw new AppError('INVALID_ARGUMENT', z.prettifyError(result.error));
-  }
-  return result.data;
+/** The state of one project at one `editRevision`. */
+export interface Edit {
+  project: Project;
+  settings: EditSettings;
+  segments: Segment[];
 }
 
 /** Keeps each project's settings, calibration and segments consistent. */
@@ -91,22 +87,38 @@ export class AnalysisService {
     );
   }
 
-  /** Recomputes the segments only if the stored ones are unreadable. */
+  /** Waits for the project's other tasks only if it must recompute. */
   async loadSegments(projectId: string): Promise<Segment[]> {
-    const { storage } = this.context;
-    const { editSummary, durationMs } = this.getProject(projectId);
-    if (!editSummary) {
-      return createUncutSegments(durationMs);
+    const segments = await this.readSegments(this.getProject(projectId));
+    return segments ?? (await this.loadEdit(projectId)).segments;
+  }
+
+  /**
+   * Includes every change requested so far. Recomputes the segments only if
+   * the stored ones are unreadable.
+   */
+  loadEdit(projectId: string): Promise<Edit> {
+    return this.tasks.runTask(projectId, async signal => {
+      const records = this.context.storage.state.getState();
+      const project = getProject(records, projectId);
+      const settings = getSettings(records, projectId);
+      const segments =
+        (await this.readSegments(project)) ??
+        computeSegments(
+          await this.loudness.loadLoudness(project, signal),
+          settings,
+        );
+      return { project, settings, segments };
+    });
+  }
+
+  /** Resolves with null if the stored segments are unreadable or damaged. */
+  private async readSegments(project: Project): Promise<Segment[] | null> {
+    if (!project.editSummary) {
+      return createUncutSegments(project.durationMs);
     }
-    const segments = await storage.readSegments(projectId);
-    if (coversDuration(segments, durationMs)) {
-      return segments;
-    }
-    const loudness = await this.loadLoudness(projectId);
-    return computeSegments(
-      loudness,
-      getSettings(storage.state.getState(), projectId),
-    );
+    const segments = await this.context.storage.readSegments(project.id);
+    return coversDuration(segments, project.durationMs) ? segments : null;
   }
 
   private getProject(projectId: string): Project {
@@ -159,10 +171,7 @@ export class AnalysisService {
         (await this.loudness.loadLoudness(project, signal));
       await this.context.storage.commit(records => {
         const previous = getSettings(records, projectId);
-        const settings = parseSettings({
-          ...previous,
-          ...getChanges(previous, project),
-        });
+        const settings = { ...previous, ...getChanges(previous, project) };
         return loudness
           ? changeEdit(records, settings, loudness)
           : { settings: upsertByProjectId(records.settings, settings) };

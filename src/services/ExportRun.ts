@@ -1,5 +1,6 @@
 import { AppError, getErrorCode } from '../domain/errors';
 import {
+  hasReusableRender,
   transitionJob,
   type ExportJob,
   type ExportJobState,
@@ -7,7 +8,7 @@ import {
 import { createGalleryFileName } from '../domain/fileNames';
 import type { Project } from '../domain/project';
 import type { ProjectEvent } from '../domain/projectTransitions';
-import { getProject, getSettings, replaceById } from '../domain/records';
+import { getProject, replaceById } from '../domain/records';
 import { createRenderPlan } from '../domain/renderPlan';
 import { computeStats } from '../domain/segments';
 import type { GalleryItem, RenderResult } from '../modules/SilenceEngine';
@@ -54,29 +55,25 @@ export class ExportRun {
     const { files, storage } = this.context;
     const outcome = await this.produceExport();
     const job = transitionJob(this.job, outcome);
-    const isKeptForRetry = job.state === 'failed' && job.progress === 1;
-    try {
-      await storage.commitOutcome(records => {
-        const event = getFinalEvent(job, this.getProject());
-        return {
-          ...changeStatus(records, job.projectId, event),
-          exportJobs: replaceById(records.exportJobs, job),
-        };
-      });
-      return job;
-    } finally {
-      if (!isKeptForRetry) {
-        await files.discardFiles([this.renderPath]);
-      }
+    if (!hasReusableRender(job, this.getProject())) {
+      await files.discardFiles([this.renderPath]);
     }
+    await storage.commitOutcome(records => {
+      const event = getFinalEvent(job, this.getProject());
+      return {
+        ...changeStatus(records, job.projectId, event),
+        exportJobs: replaceById(records.exportJobs, job),
+      };
+    });
+    return job;
   }
 
   /** Resolves with the job's final state. */
   private async produceExport(): Promise<JobChanges> {
     try {
       if (this.job.progress < 1) {
-        await this.commitJob({ state: 'rendering' });
         const { width, height, sizeBytes } = await this.renderFile();
+        // Set before the commit, so that a failed write keeps the file.
         this.job = {
           ...this.job,
           progress: 1,
@@ -99,26 +96,33 @@ export class ExportRun {
   }
 
   private async renderFile(): Promise<RenderResult> {
-    const { analysis, engine, sources, storage } = this.context;
-    const project = this.getProject();
-    const segments = await raceWithAbort(
-      analysis.loadSegments(project.id),
+    const { analysis, engine, sources } = this.context;
+    // The edit may have changed since the job was queued.
+    const { project, settings, segments } = await raceWithAbort(
+      analysis.loadEdit(this.job.projectId),
       this.signal,
     );
-    const { fadeMs } = getSettings(storage.state.getState(), project.id);
     const { keptMs } = computeStats(segments);
+    if (keptMs === 0) {
+      throw new AppError('NOTHING_KEPT', `Project ${project.id} has keptMs 0`);
+    }
+    await this.commitJob({
+      state: 'rendering',
+      editRevision: project.editRevision,
+      outputDurationMs: keptMs,
+    });
     const plan = createRenderPlan(project, this.job.aspect, keptMs);
     await this.requireFreeSpace(plan.requiredFreeBytes);
 
     const request = {
       segments,
-      fadeMs,
+      fadeMs: settings.fadeMs,
       crop: plan.crop,
       fps: project.fps,
       videoBitrate: plan.videoBitrate,
       outputPath: this.renderPath,
     };
-    return sources.readSource(project, uri =>
+    return sources.readSource(project, this.signal, uri =>
       runEngineJob(this.context, {
         outputPath: this.renderPath,
         signal: this.signal,

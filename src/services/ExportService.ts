@@ -63,7 +63,11 @@ export class ExportService {
     });
   }
 
-  /** Resolves once the project has no running export. Never rejects. */
+  isExporting(projectId: string): boolean {
+    return this.activeExport?.projectId === projectId;
+  }
+
+  /** Resolves once the project's running export has ended. Never rejects. */
   async cancelExport(projectId: string): Promise<void> {
     if (this.activeExport?.projectId === projectId) {
       const { abortController, completion } = this.activeExport;

@@ -128,11 +128,15 @@ export class ImportService {
       return false;
     }
     try {
-      throwIfAborted(signal);
       await files.moveToDataDirectory(temporaryPath, thumbnailPath);
+      // A cancelled import does not wait for this method, and has cleaned up.
+      throwIfAborted(signal);
       return true;
     } catch {
-      await files.discardFiles([temporaryPath]);
+      await files.discardFiles([
+        temporaryPath,
+        files.getDataPath(thumbnailPath),
+      ]);
       return false;
     }
   }

@@ -120,7 +120,7 @@ export class LoudnessService {
   ): Promise<void> {
     const { engine } = this.context;
     const { durationMs } = project;
-    return this.sources.readSource(project, uri =>
+    return this.sources.readSource(project, signal, uri =>
       runEngineJob(this.context, {
         outputPath,
         signal,

@@ -1,4 +1,4 @@
-import { preferencesSchema, type Preferences } from '../domain/preferences';
+import type { Preferences } from '../domain/preferences';
 import { getPreferences } from '../domain/records';
 import type { ServiceContext } from './ServiceContext';
 
@@ -7,9 +7,7 @@ export class PreferencesService {
 
   async updatePreferences(changes: Partial<Preferences>): Promise<void> {
     await this.context.storage.commit(records => ({
-      preferences: [
-        preferencesSchema.parse({ ...getPreferences(records), ...changes }),
-      ],
+      preferences: [{ ...getPreferences(records), ...changes }],
     }));
   }
 }

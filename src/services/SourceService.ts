@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { AppError, getErrorCode } from '../domain/errors';
 import type { Project } from '../domain/project';
 import { isAppOwnedSource } from './AppFiles';
+import { raceWithAbort } from './cancellation';
 import type { ServiceContext } from './ServiceContext';
 
 interface SourceState {
@@ -35,14 +36,15 @@ export class SourceService {
    */
   async readSource<Result>(
     project: Project,
+    signal: AbortSignal,
     operation: (uri: string) => Promise<Result>,
   ): Promise<Result> {
-    await this.requireSource(project);
+    await raceWithAbort(this.requireSource(project), signal);
     try {
       return await operation(this.context.files.getSourceUri(project));
     } catch (error) {
       if (getErrorCode(error) !== 'CANCELLED') {
-        await this.requireSource(project);
+        await raceWithAbort(this.requireSource(project), signal);
       }
       throw error;
     }

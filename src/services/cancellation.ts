@@ -21,6 +21,8 @@ export function raceWithAbort<Result>(
       rejectAsCancelled();
     }
     signal.addEventListener('abort', rejectAsCancelled);
-    promise.then(resolve, reject);
+    promise
+      .then(resolve, reject)
+      .finally(() => signal.removeEventListener('abort', rejectAsCancelled));
   });
 }

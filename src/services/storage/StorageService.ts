@@ -9,6 +9,7 @@ import {
   EMPTY_RECORDS,
   RECORD_KEYS,
   RECORD_SCHEMAS,
+  validateNewRecords,
   type RecordKey,
 } from './recordSchemas';
 import { parseStoredValue, serializeStoredValue } from './storedValue';
@@ -56,10 +57,10 @@ export class StorageService {
           `Cannot write while keys are unreadable: ${[...this.unreadKeys]}`,
         );
       }
-      const { projectSegments, ...changes } = transaction(
-        this.state.getState(),
-      );
-      const records = { ...this.state.getState(), ...changes };
+      const previous = this.state.getState();
+      const { projectSegments, ...changes } = transaction(previous);
+      const records = { ...previous, ...changes };
+      validateNewRecords(records, previous);
       await this.writeRecords(records, projectSegments);
       this.state.setState(records);
     });
@@ -74,8 +75,13 @@ export class StorageService {
     transaction: (records: Records) => Partial<Records>,
   ): Promise<void> {
     await this.mutex.runExclusive(async () => {
-      this.state.setState(transaction);
-      await this.writeRecords(this.state.getState());
+      const previous = this.state.getState();
+      const records = { ...previous, ...transaction(previous) };
+      try {
+        await this.writeRecords(records);
+      } finally {
+        this.state.setState(records);
+      }
     });
   }
 

@@ -1,5 +1,6 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { calibrationSchema } from '../../domain/calibration';
+import { AppError } from '../../domain/errors';
 import { exportJobSchema, recoverJob } from '../../domain/exportJob';
 import { loudnessCacheSchema } from '../../domain/loudness';
 import { preferencesSchema } from '../../domain/preferences';
@@ -35,3 +36,19 @@ export const EMPTY_RECORDS: Records = {
   exportJobs: [],
   preferences: [],
 };
+
+/** Throws if a record that `previous` lacks would be dropped when read. */
+export function validateNewRecords(records: Records, previous: Records): void {
+  for (const key of RECORD_KEYS) {
+    const validRecords = new Set<unknown>(previous[key]);
+    for (const record of records[key].filter(item => !validRecords.has(item))) {
+      const { error } = RECORD_SCHEMAS[key].safeParse(record);
+      if (error) {
+        throw new AppError(
+          'INVALID_ARGUMENT',
+          `Invalid record for key ${key}: ${z.prettifyError(error)}`,
+        );
+      }
+    }
+  }
+}
