@@ -56,7 +56,6 @@ export class FakeSilenceEngine implements SilenceEngine {
 
   private readonly listeners = new Set<(event: JobProgress) => void>();
   private readonly cancelledJobIds = new Set<string>();
-  private fileCount = 0;
 
   constructor(private readonly fileSystem: MemoryFileSystem) {}
 
@@ -137,7 +136,7 @@ export class FakeSilenceEngine implements SilenceEngine {
     name: string,
     bytes: Uint8Array = PLACEHOLDER_BYTES,
   ): string {
-    const path = `${directory}/${++this.fileCount}/${name}`;
+    const path = `${directory}/${crypto.randomUUID()}/${name}`;
     this.fileSystem.files.set(path, bytes);
     return path;
   }
