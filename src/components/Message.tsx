@@ -23,7 +23,9 @@ export function Message({
   return (
     <View style={[styles.message, isCompact && styles.compactMessage]}>
       {illustration && (
-        <View style={!isCompact && styles.illustration}>{illustration}</View>
+        <View style={{ marginBottom: isCompact ? spacing.xs : spacing.lg }}>
+          {illustration}
+        </View>
       )}
       <AppText
         role="heading"
@@ -53,5 +55,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   compactMessage: { gap: spacing.xs, paddingHorizontal: spacing.sm },
-  illustration: { marginBottom: spacing.lg },
 });

@@ -9,12 +9,31 @@ import { getDurationMs, type TimeRange } from '../timeRange';
 /** The distance between bar centres, in points. */
 const BAR_PITCH = 5;
 const BLOCK_MS = WINDOW_MS * WINDOWS_PER_BLOCK;
-/** From this duration, a bar is coarse enough to be measured in whole blocks. */
-const MIN_BLOCK_BAR_MS = 10 * BLOCK_MS;
+/** Nearly every longer bar contains a loud moment, so peaks would be uniform. */
+const MAX_PEAK_BAR_MS = 1500;
 
 export interface WaveformBar {
   centerMs: number;
-  peakDb: number;
+  levelDb: number;
+}
+
+function measurePeakDb({ levelsDb }: Loudness, range: TimeRange): number {
+  const startIndex = Math.floor(range.startMs / WINDOW_MS);
+  const endIndex = Math.ceil(range.endMs / WINDOW_MS);
+  return findPeakDb(levelsDb, startIndex, Math.min(endIndex, levelsDb.length));
+}
+
+function measureMeanDb({ blockPeaksDb }: Loudness, range: TimeRange): number {
+  const startIndex = Math.floor(range.startMs / BLOCK_MS);
+  const endIndex = Math.min(
+    Math.ceil(range.endMs / BLOCK_MS),
+    blockPeaksDb.length,
+  );
+  let sumDb = 0;
+  for (let index = startIndex; index < endIndex; index++) {
+    sumDb += blockPeaksDb[index];
+  }
+  return sumDb / (endIndex - startIndex);
 }
 
 /**
@@ -27,22 +46,17 @@ export function computeBars(
   width: number,
 ): WaveformBar[] {
   const barMs = (getDurationMs(viewport) * BAR_PITCH) / width;
-  const [valuesDb, valueMs] =
-    barMs < MIN_BLOCK_BAR_MS
-      ? [loudness.levelsDb, WINDOW_MS]
-      : [loudness.blockPeaksDb, BLOCK_MS];
+  const measureDb = barMs <= MAX_PEAK_BAR_MS ? measurePeakDb : measureMeanDb;
+  const startIndex = Math.round(viewport.startMs / barMs);
+  const endIndex = Math.round(viewport.endMs / barMs);
 
   const bars: WaveformBar[] = [];
-  const endIndex = Math.round(viewport.endMs / barMs);
-  for (let i = Math.round(viewport.startMs / barMs); i < endIndex; i++) {
-    const firstValueIndex = Math.floor((i * barMs) / valueMs);
-    const endValueIndex = Math.ceil(((i + 1) * barMs) / valueMs);
-    const peakDb = findPeakDb(
-      valuesDb,
-      firstValueIndex,
-      Math.min(endValueIndex, valuesDb.length),
-    );
-    bars.push({ centerMs: (i + 0.5) * barMs, peakDb });
+  for (let index = startIndex; index < endIndex; index++) {
+    const range = { startMs: index * barMs, endMs: (index + 1) * barMs };
+    bars.push({
+      centerMs: (index + 0.5) * barMs,
+      levelDb: measureDb(loudness, range),
+    });
   }
   return bars;
 }

@@ -86,14 +86,14 @@ export function buildWaveformPaths(
   const bottomY = plot.height - capHeight;
   let keptBars = '';
   let removedBars = '';
-  for (const { centerMs, peakDb } of bars) {
+  for (const { centerMs, levelDb } of bars) {
     const topY = Math.min(
-      getLevelY(peakDb, plot.height) + capHeight,
+      getLevelY(levelDb, plot.height) + capHeight,
       bottomY - 1,
     );
     const line = `M${getX(plot, centerMs)} ${bottomY}V${topY}`;
     const segment = segments[findRangeIndex(segments, centerMs)];
-    if (segment?.keep === false && peakDb < thresholdDb) {
+    if (segment?.keep === false && levelDb < thresholdDb) {
       removedBars += line;
     } else {
       keptBars += line;

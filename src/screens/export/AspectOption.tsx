@@ -48,7 +48,7 @@ export function AspectOption({
           />
           <RadioMark isChecked={isChecked} />
         </Row>
-        <AppText variant="caption" weight="semibold" style={styles.title}>
+        <AppText weight="semibold" style={styles.title}>
           {title}
         </AppText>
         <AppText variant="caption" color="textMuted" isNumeric>

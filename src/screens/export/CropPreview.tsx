@@ -11,6 +11,7 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { colors, radii, TRANSITION_MS } from '../../theme/tokens';
 import { fitSize } from '../../utils/fitSize';
 
+const MIN_HEIGHT = 110;
 const TIMING = { duration: TRANSITION_MS };
 
 interface CropPreviewProps {
@@ -21,12 +22,16 @@ interface CropPreviewProps {
 /** A still frame, with what the crop leaves out dimmed. */
 export function CropPreview({ project, crop }: CropPreviewProps): ReactElement {
   const [box, measureLayout] = useLayoutSize();
+  const maxHeight = Math.max(
+    (box.width * project.height) / project.width,
+    MIN_HEIGHT,
+  );
   const marginPercent = (100 * crop.x) / project.width;
   const marginStyle = useAnimatedStyle(() => ({
     width: withTiming(`${marginPercent}%`, TIMING),
   }));
   return (
-    <View onLayout={measureLayout} style={styles.box}>
+    <View onLayout={measureLayout} style={[styles.box, { maxHeight }]}>
       <View style={[styles.frame, fitSize(project, box)]}>
         <Thumbnail project={project} style={StyleSheet.absoluteFill} />
         <Animated.View style={[styles.margin, marginStyle]} />
@@ -42,7 +47,7 @@ export function CropPreview({ project, crop }: CropPreviewProps): ReactElement {
 const styles = StyleSheet.create({
   box: {
     flexGrow: 1,
-    minHeight: 110,
+    minHeight: MIN_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
   },

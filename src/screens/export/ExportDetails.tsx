@@ -33,12 +33,8 @@ export function ExportDetails({
     <ListCard>
       {details.map(([label, value]) => (
         <Row key={label} accessible isSpread style={styles.row}>
-          <AppText variant="caption" color="textMuted">
-            {label}
-          </AppText>
-          <AppText variant="caption" weight="semibold">
-            {value}
-          </AppText>
+          <AppText color="textMuted">{label}</AppText>
+          <AppText weight="semibold">{value}</AppText>
         </Row>
       ))}
     </ListCard>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Footnote';
 import { Notice } from '../../components/Notice';
@@ -75,12 +75,10 @@ export function ExportOptions({
             title={t(`errors.${blockerCode}`)}
           />
         ) : (
-          <View style={styles.footnote}>
-            <Footnote
-              icon="information-circle-outline"
-              text={t('export.keepOpen')}
-            />
-          </View>
+          <Footnote
+            icon="information-circle-outline"
+            text={t('export.keepOpen')}
+          />
         )}
         <Button
           label={t('export.start')}
@@ -94,5 +92,4 @@ export function ExportOptions({
 
 const styles = StyleSheet.create({
   body: { gap: spacing.md },
-  footnote: { paddingTop: spacing.xs },
 });
