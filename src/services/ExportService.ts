@@ -63,10 +63,6 @@ export class ExportService {
     });
   }
 
-  isExporting(projectId: string): boolean {
-    return this.activeExport?.projectId === projectId;
-  }
-
   /** Resolves once the project's running export has ended. Never rejects. */
   async cancelExport(projectId: string): Promise<void> {
     if (this.activeExport?.projectId === projectId) {

@@ -31,11 +31,8 @@ export class ProjectService {
     const { files, storage } = this.context;
     this.tasks.abortTasks(projectId);
     await this.tasks.runTask(projectId, async () => {
-      // No `await` may separate the last check from the commit: an export that
-      // starts later then finds no project when it queues its job.
-      while (this.exports.isExporting(projectId)) {
-        await this.exports.cancelExport(projectId);
-      }
+      // An export that starts after this finds no project before it renders.
+      await this.exports.cancelExport(projectId);
       const records = storage.state.getState();
       const project = findProject(records, projectId);
       if (!project) {

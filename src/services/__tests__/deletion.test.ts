@@ -89,15 +89,27 @@ describe('deleteProject', () => {
     expectOnlyOriginalLeft();
   });
 
-  it('cancels an export that starts as soon as the first is cancelled', async () => {
+  it('stops an export that starts as soon as the first is cancelled', async () => {
     const projectId = await importAndAnalyzeProject(app);
     const { completion } = await runUntilHang(app, 'renderVideo', () =>
       exportProject(app, projectId),
     );
     const secondExport = completion.then(() => exportProject(app, projectId));
-    await app.projects.deleteProject(projectId);
-    await Promise.allSettled([secondExport]);
+    await Promise.all([
+      app.projects.deleteProject(projectId),
+      expectRejection(secondExport, 'INVALID_ARGUMENT'),
+    ]);
     expect(app.engine.renderRequests).toHaveLength(1);
+    expectOnlyOriginalLeft();
+  });
+
+  it('cancels an export that starts right after the request', async () => {
+    const projectId = await importAndAnalyzeProject(app);
+    const [, job] = await Promise.all([
+      app.projects.deleteProject(projectId),
+      exportProject(app, projectId),
+    ]);
+    expect(job.state).toBe('cancelled');
     expectOnlyOriginalLeft();
   });
 });
