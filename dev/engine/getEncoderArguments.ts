@@ -1,11 +1,14 @@
 import type { RenderRequest } from '../../src/modules/SilenceEngine';
 
-const MAX_RATE_BUFFER_MS = 2000;
-
-/** A stream can exceed its bitrate by one buffer, so this bounds the size. */
-const MAX_RATE_BUFFER_FRACTION = 0.15;
-
+const AUDIO_BITRATE = 128_000;
 const KEYFRAME_INTERVAL_SECONDS = 2;
+/** Visually lossless, so that the bitrate limits all but trivial pictures. */
+const CONSTANT_RATE_FACTOR = 14;
+/** x264 counts in whole kilobits. */
+const MIN_BITRATE = 1000;
+const MAX_RATE_BUFFER_SECONDS = 4;
+/** The video can exceed its bitrate by one buffer, so this bounds the size. */
+const MAX_RATE_BUFFER_FRACTION = 0.12;
 
 /** The encoder reads IVF on descriptor 3, and Float32 PCM on descriptor 4. */
 export function getEncoderArguments(
@@ -13,18 +16,20 @@ export function getEncoderArguments(
   keptMs: number,
   hasAudio: boolean,
 ): string[] {
-  const bufferMs = Math.min(
-    MAX_RATE_BUFFER_MS,
-    keptMs * MAX_RATE_BUFFER_FRACTION,
-  );
+  const keptSeconds = keptMs / 1000;
+  // A mostly static recording has a low mean bitrate, and draws on the buffer
+  // for each burst of frames. An average-bitrate target would starve them.
+  const bufferBits =
+    (videoBitrate + (hasAudio ? AUDIO_BITRATE : 0)) *
+    Math.min(MAX_RATE_BUFFER_SECONDS, keptSeconds * MAX_RATE_BUFFER_FRACTION);
   // Only the last frame's duration reaches the MP4 file. Without B-frames, it
   // is also the last packet.
-  const extendLastFrame = `setts=duration=${keptMs / 1000}/TB-PTS`;
+  const extendLastFrame = `setts=duration=${keptSeconds}/TB-PTS`;
 
   // prettier-ignore
   const audioArguments = [
     '-f', 'f32le', '-ar', '48000', '-ac', '2', '-i', 'pipe:4',
-    '-c:a', 'aac', '-b:a', '128k',
+    '-c:a', 'aac', '-b:a', `${AUDIO_BITRATE}`,
   ];
   // prettier-ignore
   return [
@@ -37,8 +42,9 @@ export function getEncoderArguments(
     '-c:v', 'libx264', '-preset', 'veryfast', '-bf', '0',
     '-x264-params', `fps=${fps}`,
     '-g', `${Math.ceil(fps * KEYFRAME_INTERVAL_SECONDS)}`,
-    '-b:v', `${videoBitrate}`, '-maxrate', `${videoBitrate}`,
-    '-bufsize', `${Math.ceil((videoBitrate * bufferMs) / 1000)}`,
+    '-crf', `${CONSTANT_RATE_FACTOR}`,
+    '-maxrate', `${Math.max(videoBitrate, MIN_BITRATE)}`,
+    '-bufsize', `${Math.ceil(Math.max(bufferBits, MIN_BITRATE))}`,
     '-bsf:v', extendLastFrame,
     '-movflags', '+faststart', '-f', 'mp4', `file:${outputPath}`,
   ];

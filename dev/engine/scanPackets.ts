@@ -10,8 +10,10 @@ export interface PacketSummary {
   /** The end of each stream's last packet, by stream index. */
   endsUs: Map<number, number>;
   firstFrameTimestampsUs: number[];
+  frameCount: number;
   videoBytes: number;
-  hasReadErrors: boolean;
+  /** True if the file ends inside a packet or a container element. */
+  hasAbruptEnd: boolean;
 }
 
 /** Reads every packet without decoding it. Times are media timestamps. */
@@ -28,6 +30,7 @@ export async function scanPackets(
 
   const endsUs = new Map<number, number>();
   const firstFrameTimestampsUs: number[] = [];
+  let frameCount = 0;
   let videoBytes = 0;
   const lines = createInterface(output).on('line', line => {
     // An unknown value is printed as N/A.
@@ -39,8 +42,9 @@ export async function scanPackets(
     const endUs = timestampUs + Math.round((duration || 0) * 1e6);
     endsUs.set(streamIndex, Math.max(endsUs.get(streamIndex) ?? 0, endUs));
     if (streamIndex === source.video.index) {
+      frameCount++;
       videoBytes += size;
-      if (firstFrameTimestampsUs.length < FRAME_RATE_SAMPLE_COUNT) {
+      if (frameCount <= FRAME_RATE_SAMPLE_COUNT) {
         firstFrameTimestampsUs.push(timestampUs);
       }
     }
@@ -48,6 +52,12 @@ export async function scanPackets(
   await once(lines, 'close');
   await processes.waitForExit();
 
-  const hasReadErrors = /partial file|ended prematurely/.test(await log);
-  return { endsUs, firstFrameTimestampsUs, videoBytes, hasReadErrors };
+  const hasAbruptEnd = /partial file|ended prematurely/.test(await log);
+  return {
+    endsUs,
+    firstFrameTimestampsUs,
+    frameCount,
+    videoBytes,
+    hasAbruptEnd,
+  };
 }

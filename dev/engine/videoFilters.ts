@@ -39,9 +39,12 @@ export function getVideoFilters(
 }
 
 function getColorFilters(video: Track): string[] {
+  const { color_primaries: primaries, color_transfer: transfer = '' } = video;
   const convertToRec709 = 'zscale=p=bt709:t=bt709:m=bt709:r=limited';
-  if (HDR_TRANSFERS.includes(video.color_transfer ?? '')) {
+  // zscale fails on a frame that lacks one of its three colour tags.
+  if (HDR_TRANSFERS.includes(transfer)) {
     return [
+      `setparams=color_trc=${transfer}:color_primaries=${primaries ?? 'bt2020'}:colorspace=${video.color_space ?? 'bt2020nc'}`,
       `zscale=t=linear:npl=${HDR_REFERENCE_WHITE_NITS}`,
       'format=gbrpf32le',
       'zscale=p=bt709',
@@ -49,8 +52,11 @@ function getColorFilters(video: Track): string[] {
       convertToRec709,
     ];
   }
-  if (WIDE_GAMUT_PRIMARIES.includes(video.color_primaries ?? '')) {
-    return [convertToRec709];
+  if (WIDE_GAMUT_PRIMARIES.includes(primaries ?? '')) {
+    return [
+      `setparams=color_trc=bt709:color_primaries=${primaries}:colorspace=${video.color_space ?? 'bt709'}`,
+      convertToRec709,
+    ];
   }
   // Players read untagged HD as Rec. 709. ffmpeg would assume BT.601.
   const isUntaggedHd =
