@@ -10,6 +10,7 @@
         android:name="android.permission.READ_EXTERNAL_STORAGE"
         android:maxSdkVersion="28" />
 
+    <!-- largeHeap: the player's buffer and each demuxer's sample index are on the Java heap. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -17,6 +18,7 @@
         android:fullBackupContent="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
+        android:largeHeap="true"
         android:localeConfig="@xml/locale_config"
         android:theme="@style/Theme.Lullcut"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
