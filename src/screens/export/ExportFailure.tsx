@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Footnote';
-import { IconTile } from '../../components/IconTile';
+import { Icon } from '../../components/Icon';
 import { Message } from '../../components/Message';
 import { OpenSettingsButton } from '../../components/OpenSettingsButton';
 import { RunningExportBanner } from '../../components/RunningExportBanner';
@@ -33,7 +33,7 @@ export function ExportFailure({
       <OutputStage
         project={project}
         job={job}
-        overlay={<IconTile icon="alert-circle" tone="error" size={64} />}
+        overlay={<Icon name="alert-circle" color="removed" size={52} />}
       >
         <Message
           title={t(isRendered ? 'export.saveFailed' : 'export.failed')}

@@ -8,9 +8,12 @@ import type { ExportJob } from '../../domain/exportJob';
 import type { Project } from '../../domain/project';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { colors, radii, spacing } from '../../theme/tokens';
+import { clamp } from '../../utils/clamp';
 import { fitSize } from '../../utils/fitSize';
 import { getOutputSize } from '../../utils/format';
 
+const MIN_BOX_HEIGHT = 140;
+const MAX_BOX_HEIGHT = 420;
 const RING_WIDTH = 4;
 /** From the still frame's edge to the ring's outer edge. */
 const RING_INSET = 10;
@@ -71,14 +74,20 @@ export function OutputStage({
   children,
 }: OutputStageProps): ReactElement {
   const [box, measureLayout] = useLayoutSize();
-  const frame = fitSize(getOutputSize(job), {
+  const output = getOutputSize(job);
+  const frame = fitSize(output, {
     width: box.width - 2 * RING_INSET,
     height: box.height - 2 * RING_INSET,
   });
+  const maxHeight = clamp(
+    fitSize(output, { width: box.width, height: Infinity }).height + RING_INSET,
+    MIN_BOX_HEIGHT,
+    MAX_BOX_HEIGHT,
+  );
   const opacity = overlay ? 0.3 : 0.5 + 0.5 * (progress ?? 1);
   return (
     <ScreenBody style={styles.body}>
-      <View onLayout={measureLayout} style={styles.box}>
+      <View onLayout={measureLayout} style={[styles.box, { maxHeight }]}>
         <Thumbnail
           project={project}
           style={[styles.centered, styles.frame, frame, { opacity }]}
@@ -101,8 +110,7 @@ const styles = StyleSheet.create({
   body: { justifyContent: 'center', gap: spacing.xl, paddingTop: spacing.sm },
   box: {
     flexGrow: 1,
-    minHeight: 140,
-    maxHeight: 420,
+    minHeight: MIN_BOX_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 // Unlike React Native's Pressable, this one is cancelled by the row's swipe.
+// It is a native view, which takes `accessibility*` props and not `aria-*` ones.
 import { Pressable } from 'react-native-gesture-handler';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -60,63 +61,61 @@ export const ProjectRow = memo(function ProjectRowView({
       }),
     t(`status.${status}`),
   ];
-  const openEditor = (): void =>
-    navigation.navigate('Editor', { projectId: project.id });
+  const [isPressed, setIsPressed] = useState(false);
+  const pressHandlers = {
+    onPress: () => navigation.navigate('Editor', { projectId: project.id }),
+    onLongPress: () => onDelete(project),
+    onPressIn: () => setIsPressed(true),
+    onPressOut: () => setIsPressed(false),
+  };
 
   return (
     <SwipeToDelete onDelete={() => onDelete(project)}>
-      <Pressable
+      <Card
         testID="project-row"
-        // Not one accessibility element, which would hide the chip inside it.
-        accessible={false}
-        role="none"
-        onPress={openEditor}
-        onLongPress={() => onDelete(project)}
+        style={[styles.card, isPressed && styles.pressedCard]}
       >
-        {({ pressed }) => (
-          <Card style={[styles.card, pressed && styles.pressedCard]}>
-            <Thumbnail project={project} style={styles.thumbnail} />
-            <View style={styles.details}>
-              <View
-                accessible
-                role="button"
-                aria-label={descriptions.filter(Boolean).join(', ')}
-                accessibilityActions={[
-                  { name: 'activate' },
-                  { name: 'delete', label: t('common.delete') },
+        {/* Behind the content: a button around it would hide the chip from screen readers. */}
+        <Pressable
+          {...pressHandlers}
+          aria-hidden
+          accessible={false}
+          importantForAccessibility="no"
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+        />
+        <Thumbnail project={project} style={styles.thumbnail} />
+        <View style={styles.details}>
+          <Pressable
+            {...pressHandlers}
+            accessibilityRole="button"
+            accessibilityLabel={descriptions.filter(Boolean).join(', ')}
+            accessibilityActions={[
+              { name: 'delete', label: t('common.delete') },
+            ]}
+            onAccessibilityAction={() => onDelete(project)}
+            style={styles.summary}
+          >
+            <ProjectSummary project={project} />
+          </Pressable>
+          <Row gap={6} style={styles.badges}>
+            <Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />
+            {lastExportLabel && (
+              <Pressable
+                accessibilityRole="button"
+                accessibilityLabel={lastExportLabel}
+                onPress={() => onShowExports(project)}
+                style={({ pressed }) => [
+                  styles.chip,
+                  pressed && styles.pressedChip,
                 ]}
-                onAccessibilityAction={({ nativeEvent }) =>
-                  nativeEvent.actionName === 'delete'
-                    ? onDelete(project)
-                    : openEditor()
-                }
-                style={styles.summary}
               >
-                <ProjectSummary project={project} />
-              </View>
-              <Row gap={6} style={styles.badges}>
-                <Badge
-                  label={t(`status.${status}`)}
-                  tone={STATUS_TONES[status]}
-                />
-                {lastExportLabel && (
-                  <Pressable
-                    role="button"
-                    aria-label={lastExportLabel}
-                    onPress={() => onShowExports(project)}
-                    style={chip => [
-                      styles.chip,
-                      chip.pressed && styles.pressedChip,
-                    ]}
-                  >
-                    <Badge label={lastExportLabel} />
-                  </Pressable>
-                )}
-              </Row>
-            </View>
-          </Card>
-        )}
-      </Pressable>
+                <Badge label={lastExportLabel} />
+              </Pressable>
+            )}
+          </Row>
+        </View>
+      </Card>
     </SwipeToDelete>
   );
 });
@@ -135,10 +134,11 @@ const styles = StyleSheet.create({
     maxWidth: 144,
     height: 84,
     borderRadius: radii.thumbnail,
+    pointerEvents: 'none',
   },
-  details: { flex: 1, gap: 6 },
-  summary: { gap: spacing.xs },
-  badges: { flexWrap: 'wrap', rowGap: 6 },
+  details: { flex: 1, gap: 6, pointerEvents: 'box-none' },
+  summary: { gap: spacing.xs, minHeight: sizes.touchTarget },
+  badges: { flexWrap: 'wrap', rowGap: 6, pointerEvents: 'box-none' },
   chip: {
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
