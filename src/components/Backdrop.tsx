@@ -1,7 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { BackHandler, Platform, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { colors, TRANSITION_MS } from '../theme/tokens';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface BackdropProps {
   /** Leaves the screen behind readable. */
@@ -17,19 +19,21 @@ export function Backdrop({
   onPress,
   onBack,
 }: BackdropProps): ReactElement {
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onBack();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onBack]);
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') {
+        return;
+      }
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          onBack();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [onBack]),
+  );
 
   return (
     <Animated.View
@@ -38,11 +42,13 @@ export function Backdrop({
       exiting={FadeOut.duration(TRANSITION_MS)}
       style={[StyleSheet.absoluteFill, isLight ? styles.light : styles.dark]}
     >
-      <Pressable
-        focusable={false}
-        onPress={onPress}
-        style={StyleSheet.absoluteFill}
-      />
+      <DoubleTapGuard style={StyleSheet.absoluteFill}>
+        <Pressable
+          tabIndex={-1}
+          onPress={onPress}
+          style={StyleSheet.absoluteFill}
+        />
+      </DoubleTapGuard>
     </Animated.View>
   );
 }

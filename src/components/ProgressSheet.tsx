@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, spacing } from '../theme/tokens';
 import { formatPercent } from '../utils/format';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ProgressBar } from './ProgressBar';
 import { Sheet } from './Sheet';
 
@@ -38,7 +39,7 @@ export function ProgressSheet({
       isDismissible={false}
       onClose={onCancel}
     >
-      <View style={styles.content}>
+      <DoubleTapGuard style={styles.content}>
         <AppText color="textMuted">{detail}</AppText>
         {progress !== undefined && (
           <ProgressBar label={title} progress={progress} />
@@ -48,7 +49,7 @@ export function ProgressSheet({
           label={t('common.cancel')}
           onPress={onCancel}
         />
-      </View>
+      </DoubleTapGuard>
     </Sheet>
   );
 }

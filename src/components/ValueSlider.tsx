@@ -42,7 +42,7 @@ export function ValueSlider({
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-disabled={disabled}
       aria-valuemin={min}

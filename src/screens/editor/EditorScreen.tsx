@@ -28,7 +28,7 @@ function Editor({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSourceMissing = useIsSourceMissing(project);
-  const analysis = useAnalysis(project);
+  const analysis = useAnalysis(project, isSourceMissing);
   const edit = useEdit(project, analysis.loudness);
   const playback = usePlayback(project.durationMs);
   const [isAdvancedOpen, setIsAdvancedOpen] = useState(false);

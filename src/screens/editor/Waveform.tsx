@@ -93,7 +93,7 @@ export function Waveform({
         <View
           testID="waveform"
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={t('editor.waveform')}
           accessibilityHint={t('editor.waveformHint')}
           aria-valuetext={t('editor.timeRange', {

@@ -15,7 +15,10 @@ export interface Analysis {
   calibrateThreshold(): Promise<boolean>;
 }
 
-export function useAnalysis(project: Project): Analysis {
+export function useAnalysis(
+  project: Project,
+  isSourceMissing: boolean,
+): Analysis {
   const { analysis } = useServices();
   const showErrorToast = useErrorToast();
   const [loudness, setLoudness] = useState<Loudness | null>(null);
@@ -42,11 +45,13 @@ export function useAnalysis(project: Project): Analysis {
     [analysis, projectId, showErrorToast],
   );
 
+  // Runs again when the source returns, since a rebuild may have needed it.
   useEffect(() => {
+    setFailureCode(null);
     if (isAnalyzed) {
       loadLoudnessAfter();
     }
-  }, [isAnalyzed, loadLoudnessAfter]);
+  }, [isAnalyzed, isSourceMissing, loadLoudnessAfter]);
 
   return {
     loudness,

@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useServices } from '../../context/ServicesContext';
@@ -35,12 +37,13 @@ export function ExportScreen({
       : latestJob?.id,
   );
   const job = latestJob?.id === hiddenJobId ? undefined : latestJob;
+  const phase = job && isJobUnfinished(job) ? 'running' : job?.state;
 
   function renderContent(): ReactElement | null {
     if (!project) {
       return null;
     }
-    if (job && isJobUnfinished(job)) {
+    if (job && phase === 'running') {
       return <ExportProgress project={project} job={job} />;
     }
     if (job && isSavedExport(job)) {
@@ -77,7 +80,13 @@ export function ExportScreen({
   return (
     <Screen>
       <ScreenHeader title={t('export.title')} />
-      {renderContent()}
+      <DoubleTapGuard key={phase} style={styles.content}>
+        {renderContent()}
+      </DoubleTapGuard>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

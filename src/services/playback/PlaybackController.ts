@@ -33,8 +33,8 @@ export class PlaybackController {
   private segments: Segment[] = [];
   /** True if `positionMs` changed while the player was still seeking. */
   private hasQueuedSeek = false;
-  /** Stops a player that lands short of a cut's end from jumping forever. */
-  private lastJumpTargetMs: number | null = null;
+  /** Jumps only move forward, or a player that seeks short would loop. */
+  private lastJumpTargetMs = 0;
   private seekTimer: ReturnType<typeof setTimeout> | undefined;
   private jumpTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -68,7 +68,7 @@ export class PlaybackController {
   }
 
   seekTo(timeMs: number): void {
-    this.lastJumpTargetMs = null;
+    this.lastJumpTargetMs = 0;
     this.requestSeek(timeMs);
   }
 
@@ -126,7 +126,7 @@ export class PlaybackController {
       return;
     }
     const cut = findUpcomingCut(this.segments, positionMs);
-    if (!cut || cut.endMs === this.lastJumpTargetMs) {
+    if (!cut || cut.endMs <= this.lastJumpTargetMs) {
       return;
     }
     const delayMs = Math.max(cut.startMs - positionMs, 0);
