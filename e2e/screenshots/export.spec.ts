@@ -4,6 +4,7 @@ for (const [name, query] of [
   ['saving', 'fault=saveToGallery:hang'],
   ['saved-without-album', 'photos=limited'],
   ['render-failed', 'fault=renderVideo:generic'],
+  ['interrupted', 'fault=renderVideo:INTERRUPTED'],
   ['no-space', 'freeBytes=1000'],
   ['permission-denied', 'fault=saveToGallery:PERMISSION_DENIED'],
 ]) {
@@ -25,6 +26,23 @@ for (const source of ['portrait', 'ultrawide']) {
     await captureScreen(`export-${source}`);
   });
 }
+
+test('export that cannot be played', async ({ app, captureScreen }) => {
+  await app.openFake();
+  await app.pickSample();
+  await app.removeSilence();
+  await app.startExport();
+  await app.waitForSavedExport();
+  await app.tapButton(app.t('common.play'));
+  await app.getButton(app.t('common.pause')).waitFor();
+  await app.page
+    .locator('video')
+    .last()
+    .evaluate(video => {
+      video.setAttribute('src', 'data:video/mp4,');
+    });
+  await captureScreen('player-failed');
+});
 
 test('running export', async ({ app, captureScreen }) => {
   await app.openFake('fault=renderVideo:hang');

@@ -43,6 +43,19 @@ test('missing source', async ({ app, captureScreen }) => {
   await captureScreen('editor-source-missing');
 });
 
+test('rendering error', async ({ app, captureScreen }) => {
+  await app.openFake();
+  await app.pickSample();
+  await app.goBack();
+  await app.page.evaluate(() => {
+    window.lullcutFakes.fileSystem!.getFileUri = () => {
+      throw new Error('Simulated failure of getFileUri');
+    };
+  });
+  await app.getProjectRows().click();
+  await captureScreen('crash');
+});
+
 test('settings', async ({ app, captureScreen }) => {
   const { t } = app;
   await app.openFake('source=oneHour');

@@ -52,7 +52,7 @@ export function AdvancedSettingsForm({
             const valueText = t('units.ms', { value: field.value });
             return (
               <View>
-                <Row isSpread>
+                <Row isSpread style={styles.titleRow}>
                   <AppText weight="semibold">{label}</AppText>
                   <AppText weight="semibold" color="accentText" isNumeric>
                     {valueText}
@@ -85,5 +85,6 @@ export function AdvancedSettingsForm({
 }
 
 const styles = StyleSheet.create({
+  titleRow: { flexWrap: 'wrap' },
   form: { paddingTop: spacing.xs },
 });

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   large: {
     minHeight: sizes.button,
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.sm,
   },
   small: { minHeight: 34, gap: 6, paddingHorizontal: spacing.md },
   unfilled: { paddingHorizontal: 0 },

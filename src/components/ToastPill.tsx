@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, radii, sizes, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
+
+/** The actions move below a message that would be narrower than this. */
+const MIN_MESSAGE_WIDTH = 150;
 
 interface ToastPillProps {
   message: string;
@@ -18,16 +21,19 @@ export function ToastPill({
   actions,
 }: ToastPillProps): ReactElement {
   useAnnouncement(message);
+  const flexBasis = MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row role="alert" style={styles.pill}>
-      <Icon
-        name={isError ? 'alert-circle' : 'checkmark-circle'}
-        size={22}
-        color={isError ? 'removed' : 'success'}
-      />
-      <AppText variant="caption" weight="semibold" style={styles.message}>
-        {message}
-      </AppText>
+      <Row style={[styles.message, { flexBasis }]}>
+        <Icon
+          name={isError ? 'alert-circle' : 'checkmark-circle'}
+          size={22}
+          color={isError ? 'removed' : 'success'}
+        />
+        <AppText variant="caption" weight="semibold">
+          {message}
+        </AppText>
+      </Row>
       {actions}
     </Row>
   );
@@ -35,6 +41,9 @@ export function ToastPill({
 
 const styles = StyleSheet.create({
   pill: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     minHeight: sizes.button,
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
@@ -43,5 +52,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.sheet,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
 });

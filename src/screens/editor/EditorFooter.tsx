@@ -20,7 +20,7 @@ interface EditorFooterProps {
   onOpenAdvanced(): void;
 }
 
-/** Stays at the bottom, so that a notice never moves the slider mid-drag. */
+/** The notice is above the slider, so that it moves no pinned control mid-drag. */
 export function EditorFooter({
   project,
   analysis,
@@ -74,5 +74,5 @@ export function EditorFooter({
 const styles = StyleSheet.create({
   actions: { flexWrap: 'wrap', rowGap: spacing.sm, paddingTop: spacing.xs },
   action: { flexGrow: 1 },
-  mainAction: { flexGrow: 4 },
+  mainAction: { flexGrow: 2 },
 });

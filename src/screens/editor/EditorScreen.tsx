@@ -12,6 +12,7 @@ import { useIsSourceMissing } from '../../hooks/useIsSourceMissing';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useProject } from '../../hooks/useRecords';
 import type { RouteProps } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens';
 import { AdvancedSheet } from './AdvancedSheet';
 import { AnalysisSheet } from './AnalysisSheet';
 import { EditorFooter } from './EditorFooter';
@@ -68,6 +69,15 @@ function Editor({ project }: { project: Project }): ReactElement {
       onPress={() => navigation.navigate('Export', { projectId: project.id })}
     />
   );
+  const footer = !isAdvancedOpen && (
+    <EditorFooter
+      project={project}
+      analysis={analysis}
+      edit={edit}
+      isSourceMissing={isSourceMissing}
+      onOpenAdvanced={() => setIsAdvancedOpen(true)}
+    />
+  );
 
   return (
     <Screen overlay={overlay}>
@@ -108,18 +118,12 @@ function Editor({ project }: { project: Project }): ReactElement {
             </>
           )}
         </Card>
+        {!layout.isFooterPinned && (
+          <View style={styles.scrollingFooter}>{footer}</View>
+        )}
       </ScreenBody>
-      {isAdvancedOpen ? (
-        <View style={layout.sheetSpacerStyle} />
-      ) : (
-        <EditorFooter
-          project={project}
-          analysis={analysis}
-          edit={edit}
-          isSourceMissing={isSourceMissing}
-          onOpenAdvanced={() => setIsAdvancedOpen(true)}
-        />
-      )}
+      {layout.isFooterPinned && footer}
+      {isAdvancedOpen && <View style={layout.sheetSpacerStyle} />}
     </Screen>
   );
 }
@@ -133,4 +137,6 @@ export function EditorScreen({
 
 const styles = StyleSheet.create({
   timelineCard: { flexGrow: 1 },
+  // The footer and the body each have their own margin.
+  scrollingFooter: { marginHorizontal: -spacing.lg },
 });

@@ -6,6 +6,7 @@ import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import type { SegmentStats } from '../../domain/segments';
+import { spacing } from '../../theme/tokens';
 import { formatDuration, formatPercent } from '../../utils/format';
 
 interface StatsBarProps {
@@ -32,8 +33,8 @@ export function StatsBar({ durationMs, stats }: StatsBarProps): ReactElement {
       isSpread
       style={styles.bar}
     >
-      <Row>
-        <AppText variant="headline" color="textMuted" isNumeric>
+      <Row gap={6}>
+        <AppText weight="semibold" color="textMuted" isNumeric>
           {durationText}
         </AppText>
         <Icon name="arrow-forward" size={15} color="textMuted" />
@@ -54,9 +55,11 @@ export function StatsBar({ durationMs, stats }: StatsBarProps): ReactElement {
         )}
       </Row>
       {cutsText && (
-        <Row gap={6}>
+        <Row gap={spacing.xs}>
           <Icon name="cut-outline" size={17} color="removed" />
-          <AppText weight="semibold">{cutsText}</AppText>
+          <AppText variant="caption" weight="semibold">
+            {cutsText}
+          </AppText>
         </Row>
       )}
     </Row>
@@ -64,5 +67,5 @@ export function StatsBar({ durationMs, stats }: StatsBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexWrap: 'wrap', alignContent: 'center', minHeight: 46 },
+  bar: { flexWrap: 'wrap', paddingVertical: spacing.sm },
 });

@@ -85,6 +85,6 @@ export function TransportBar({
 
 const styles = StyleSheet.create({
   bar: { paddingVertical: spacing.sm },
-  side: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
-  end: { flexBasis: 112, alignItems: 'flex-end' },
+  side: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
+  end: { flexBasis: 108, alignItems: 'flex-end' },
 });

@@ -1,16 +1,23 @@
-import type { LayoutChangeEvent, ViewStyle } from 'react-native';
+import {
+  useWindowDimensions,
+  type LayoutChangeEvent,
+  type ViewStyle,
+} from 'react-native';
 import type { Size } from '../../domain/crop';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme/tokens';
 
-const MIN_PREVIEW_HEIGHT = 84;
+const MIN_PREVIEW_HEIGHT = 48;
+/** Above this text scale, a pinned footer would leave no room for the body. */
+const MAX_PINNED_FONT_SCALE = 1.3;
 /** Below this body height, the preview yields to the waveform and the drawer. */
 const MIN_BODY_HEIGHT_WITH_PREVIEW = 280;
 /** A tall source's preview is at most this much of its width high. */
 const MAX_HEIGHT_RATIO = 0.7;
 
 interface EditorLayout {
+  isFooterPinned: boolean;
   previewStyle: ViewStyle;
   /** Takes the footer's position, so that the body ends above the drawer. */
   sheetSpacerStyle: ViewStyle;
@@ -26,19 +33,23 @@ export function useEditorLayout(
   const [body, measureBody] = useLayoutSize();
   const [sheet, measureSheet] = useLayoutSize();
   const bottomPadding = useBottomPadding();
+  const isFooterPinned =
+    useWindowDimensions().fontScale <= MAX_PINNED_FONT_SCALE;
 
   const heightRatio = Math.min(source.height / source.width, MAX_HEIGHT_RATIO);
-  const maxHeight = (body.width - 2 * spacing.lg) * heightRatio;
+  const maxHeight = Math.max(
+    (body.width - 2 * spacing.lg) * heightRatio,
+    MIN_PREVIEW_HEIGHT,
+  );
+  const flexBasis =
+    isFooterPinned || isAdvancedOpen ? MIN_PREVIEW_HEIGHT : maxHeight;
   const isPreviewCollapsed =
     isAdvancedOpen && body.height < MIN_BODY_HEIGHT_WITH_PREVIEW;
   return {
+    isFooterPinned,
     previewStyle: isPreviewCollapsed
       ? { height: 0, overflow: 'hidden' }
-      : {
-          flexGrow: 2,
-          flexBasis: MIN_PREVIEW_HEIGHT,
-          maxHeight: Math.max(maxHeight, MIN_PREVIEW_HEIGHT),
-        },
+      : { flexGrow: 3, flexBasis, maxHeight },
     sheetSpacerStyle: {
       height: Math.max(sheet.height + spacing.sm - bottomPadding, 0),
     },
