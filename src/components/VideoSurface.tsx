@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Video, { ViewType } from 'react-native-video';
+import Video from 'react-native-video';
 import { useStore } from 'zustand';
 import type { PlaybackController } from '../services/playback/PlaybackController';
 
@@ -26,9 +26,13 @@ export const VideoSurface = memo(function VideoSurfaceView({
       source={{ uri }}
       paused={!isPlaying}
       resizeMode="contain"
-      // Android's default SurfaceView ignores rounded corners and transitions.
-      viewType={ViewType.TEXTURE}
       ignoreSilentSwitch="ignore"
+      // The player stops by itself when another app takes the audio.
+      onAudioFocusChanged={({ hasAudioFocus }) => {
+        if (!hasAudioFocus) {
+          playback.pause();
+        }
+      }}
       onAudioBecomingNoisy={() => playback.pause()}
       progressUpdateInterval={PROGRESS_INTERVAL_MS}
       onProgress={event => playback.handleProgress(event.currentTime * 1000)}

@@ -21,6 +21,23 @@ function getFailureCode({
 }
 
 /**
+ * Android's photo picker hides the real name behind the media id, and another
+ * provider may have none. The time of the import identifies the video better.
+ */
+function getFileName(uri: string, displayName: string | undefined): string {
+  const mediaId = uri.slice(uri.lastIndexOf('/') + 1);
+  if (displayName && !displayName.startsWith(`${mediaId}.`)) {
+    return displayName;
+  }
+  return new Date().toLocaleString(undefined, {
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+}
+
+/**
  * Depends on the library's patch in patches/, with which a `file://` URI is
  * always a complete copy, and a `content://` URI has a persisted read grant.
  */
@@ -42,8 +59,7 @@ export const videoPicker: VideoPicker = {
       );
     }
     const { uri } = asset;
-    // An Android provider may have no display name.
-    const fileName = asset.fileName ?? uri.slice(uri.lastIndexOf('/') + 1);
+    const fileName = getFileName(uri, asset.fileName);
     return isFileUri(uri)
       ? { kind: 'copy', fileName, path: convertUriToPath(uri) }
       : { kind: 'original', fileName, uri };
