@@ -6,6 +6,14 @@ const ES_MODULE_PACKAGES = [
   'react-error-boundary',
 ];
 
+const REACT_NATIVE_PROJECT = {
+  preset: '@react-native/jest-preset',
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
+};
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -18,17 +26,21 @@ module.exports = {
       ],
     },
     {
+      ...REACT_NATIVE_PROJECT,
+      displayName: 'adapters',
+      testMatch: ['<rootDir>/src/modules/**/*.test.ts'],
+    },
+    {
+      ...REACT_NATIVE_PROJECT,
       displayName: 'react-native',
-      preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
-      testPathIgnorePatterns: ['<rootDir>/src/(domain|services)/'],
+      testPathIgnorePatterns: ['<rootDir>/src/(domain|services|modules)/'],
+      // Android has a back button to test, which iOS lacks.
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
-      transform: { '\\.mjs$': 'babel-jest' },
-      transformIgnorePatterns: [
-        `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
-      ],
+      clearMocks: true,
     },
   ],
 };

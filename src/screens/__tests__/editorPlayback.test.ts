@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { TransportBar } from '../editor/TransportBar';
 import { WaveformPlot } from '../editor/WaveformPlot';
 import {
@@ -116,6 +116,14 @@ describe('playback stops', () => {
 
   test('when headphones are unplugged', () => {
     emitVideoEvent('AudioBecomingNoisy');
+
+    expect(getVideo()).toHaveProp('paused', true);
+  });
+
+  test('when another app takes the audio focus', () => {
+    fireEvent(getVideo(), 'audioFocusChanged', {
+      nativeEvent: { hasAudioFocus: false },
+    });
 
     expect(getVideo()).toHaveProp('paused', true);
   });
