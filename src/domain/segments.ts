@@ -19,21 +19,28 @@ export interface SegmentStats {
   cutCount: number;
 }
 
-/** Returns every maximal run of silent windows that contains a whole block. */
-function findSilentRuns(loudness: Loudness, thresholdDb: number): TimeRange[] {
+/** Returns every maximal run of silent windows that lasts `minRunMs`. */
+function findSilentRuns(
+  loudness: Loudness,
+  thresholdDb: number,
+  minRunMs: number,
+): TimeRange[] {
   const { durationMs, levelsDb, blockPeaksDb } = loudness;
   const blockCount = blockPeaksDb.length;
   const windowCount = levelsDb.length;
+  // Metro's inline requires make each use of an import a function call.
+  const windowMs = WINDOW_MS;
+  const windowsPerBlock = WINDOWS_PER_BLOCK;
   const runs: TimeRange[] = [];
   for (let blockIndex = 0; blockIndex < blockCount; blockIndex++) {
     if (blockPeaksDb[blockIndex] >= thresholdDb) {
       continue;
     }
-    let startIndex = blockIndex * WINDOWS_PER_BLOCK;
+    let startIndex = blockIndex * windowsPerBlock;
     while (blockIndex < blockCount && blockPeaksDb[blockIndex] < thresholdDb) {
       blockIndex++;
     }
-    let endIndex = blockIndex * WINDOWS_PER_BLOCK;
+    let endIndex = blockIndex * windowsPerBlock;
 
     // The run can reach into the loud block on each side.
     while (startIndex > 0 && levelsDb[startIndex - 1] < thresholdDb) {
@@ -42,10 +49,12 @@ function findSilentRuns(loudness: Loudness, thresholdDb: number): TimeRange[] {
     while (endIndex < windowCount && levelsDb[endIndex] < thresholdDb) {
       endIndex++;
     }
-    runs.push({
-      startMs: startIndex * WINDOW_MS,
-      endMs: Math.min(endIndex * WINDOW_MS, durationMs),
-    });
+    if ((endIndex - startIndex) * windowMs >= minRunMs) {
+      runs.push({
+        startMs: startIndex * windowMs,
+        endMs: Math.min(endIndex * windowMs, durationMs),
+      });
+    }
   }
   return runs;
 }
@@ -60,8 +69,9 @@ export function computeSegments(
 ): Segment[] {
   const { durationMs } = loudness;
   const { thresholdDb, minSilenceMs, paddingMs, forcedKeepRanges } = settings;
+  const minRunMs = Math.max(minSilenceMs, MIN_CUT_MS + 2 * paddingMs);
   const runs = subtractRanges(
-    findSilentRuns(loudness, thresholdDb),
+    findSilentRuns(loudness, thresholdDb, Math.min(minRunMs, durationMs)),
     forcedKeepRanges,
   );
 
@@ -70,7 +80,6 @@ export function computeSegments(
     return [{ startMs: 0, endMs: durationMs, keep: false }];
   }
 
-  const minRunMs = Math.max(minSilenceMs, MIN_CUT_MS + 2 * paddingMs);
   const segments: Segment[] = [];
   let keptStartMs = 0;
   for (const run of runs) {
