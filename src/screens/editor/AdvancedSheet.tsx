@@ -13,21 +13,20 @@ import {
 } from '../../domain/settings';
 import { useRecords } from '../../hooks/useRecords';
 import { formatDuration } from '../../utils/format';
-import type { Edit } from './useEdit';
+import { useEdit } from './EditProvider';
 
 interface AdvancedSheetProps {
   durationMs: number;
-  edit: Edit;
   onClose(): void;
   onLayout(event: LayoutChangeEvent): void;
 }
 
 export function AdvancedSheet({
   durationMs,
-  edit: { storedSettings, stats, previewSettings, saveSettings },
   ...sheetProps
 }: AdvancedSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { storedSettings, stats, previewSettings, saveSettings } = useEdit();
   const defaults = useRecords(records =>
     getDefaultSettings(getPreferences(records)),
   );

@@ -4,19 +4,18 @@ import { Notice } from '../../components/Notice';
 import { hasLittleContrast } from '../../domain/calibration';
 import { findByProjectId } from '../../domain/records';
 import { useRecords } from '../../hooks/useRecords';
-import type { Edit } from './useEdit';
+import { useEdit } from './EditProvider';
 
 interface EditNoticeProps {
   projectId: string;
-  edit: Edit;
 }
 
 /** Explains a result that the user should correct with the slider. */
 export function EditNotice({
   projectId,
-  edit: { stats, storedSettings },
 }: EditNoticeProps): ReactElement | null {
   const { t } = useTranslation();
+  const { stats, storedSettings } = useEdit();
   const calibration = useRecords(records =>
     findByProjectId(records.calibrations, projectId),
   );

@@ -10,12 +10,10 @@ import { spacing } from '../../theme/tokens';
 import { EditNotice } from './EditNotice';
 import { SensitivityCard } from './SensitivityCard';
 import type { Analysis } from './useAnalysis';
-import type { Edit } from './useEdit';
 
 interface EditorFooterProps {
   project: Project;
   analysis: Analysis;
-  edit: Edit;
   isSourceMissing: boolean;
   onOpenAdvanced(): void;
 }
@@ -24,7 +22,6 @@ interface EditorFooterProps {
 export function EditorFooter({
   project,
   analysis,
-  edit,
   isSourceMissing,
   onOpenAdvanced,
 }: EditorFooterProps): ReactElement {
@@ -43,9 +40,8 @@ export function EditorFooter({
 
   return (
     <ScreenFooter>
-      {canAnalyze && <EditNotice projectId={project.id} edit={edit} />}
+      {canAnalyze && <EditNotice projectId={project.id} />}
       <SensitivityCard
-        edit={edit}
         canAdjust={canAdjust}
         canCalibrate={canAnalyze}
         onCalibrate={analysis.calibrateThreshold}

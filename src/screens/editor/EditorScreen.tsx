@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -16,13 +16,13 @@ import { spacing } from '../../theme/tokens';
 import { AdvancedSheet } from './AdvancedSheet';
 import { AnalysisSheet } from './AnalysisSheet';
 import { EditorFooter } from './EditorFooter';
+import { EditProvider } from './EditProvider';
 import { SourcePreview } from './SourcePreview';
 import { StatsBar } from './StatsBar';
 import { Timeline } from './Timeline';
 import { TimelinePlaceholder } from './TimelinePlaceholder';
 import { TransportBar } from './TransportBar';
 import { useAnalysis } from './useAnalysis';
-import { useEdit } from './useEdit';
 import { useEditorLayout } from './useEditorLayout';
 
 function Editor({ project }: { project: Project }): ReactElement {
@@ -30,22 +30,16 @@ function Editor({ project }: { project: Project }): ReactElement {
   const navigation = useNavigation();
   const isSourceMissing = useIsSourceMissing(project);
   const analysis = useAnalysis(project, isSourceMissing);
-  const edit = useEdit(project, analysis.loudness);
   const playback = usePlayback(project.durationMs);
   const [isAdvancedOpen, setIsAdvancedOpen] = useState(false);
   const layout = useEditorLayout(project, isAdvancedOpen);
-  useEffect(
-    () => playback.setSegments(edit.segments),
-    [playback, edit.segments],
-  );
 
   const { loudness, failureCode } = analysis;
   // The stored cuts stay visible while the loudness loads or its source is gone.
   const hasTimeline =
     project.editSummary !== null &&
     (loudness !== null || failureCode === null || isSourceMissing);
-  const canExport =
-    isExportable(project) && edit.stats?.keptMs !== 0 && !isSourceMissing;
+  const canExport = isExportable(project) && !isSourceMissing;
 
   const overlay =
     project.status === 'analyzing' ? (
@@ -54,7 +48,6 @@ function Editor({ project }: { project: Project }): ReactElement {
       isAdvancedOpen && (
         <AdvancedSheet
           durationMs={project.durationMs}
-          edit={edit}
           onClose={() => setIsAdvancedOpen(false)}
           onLayout={layout.measureSheet}
         />
@@ -73,58 +66,58 @@ function Editor({ project }: { project: Project }): ReactElement {
     <EditorFooter
       project={project}
       analysis={analysis}
-      edit={edit}
       isSourceMissing={isSourceMissing}
       onOpenAdvanced={() => setIsAdvancedOpen(true)}
     />
   );
 
   return (
-    <Screen overlay={overlay}>
-      <ScreenHeader title={project.name} action={exportButton} />
-      <RunningExportBanner />
-      <ScreenBody onLayout={layout.measureBody}>
-        <View style={layout.previewStyle}>
-          <SourcePreview
-            project={project}
+    <EditProvider project={project} analysis={analysis} playback={playback}>
+      <Screen overlay={overlay}>
+        <ScreenHeader title={project.name} action={exportButton} />
+        <RunningExportBanner />
+        <ScreenBody onLayout={layout.measureBody}>
+          <View style={layout.previewStyle}>
+            <SourcePreview
+              project={project}
+              playback={playback}
+              isSourceMissing={isSourceMissing}
+            />
+          </View>
+          <TransportBar
+            stats={project.editSummary}
             playback={playback}
             isSourceMissing={isSourceMissing}
           />
-        </View>
-        <TransportBar
-          playback={playback}
-          edit={edit}
-          isSourceMissing={isSourceMissing}
-        />
-        <Card style={styles.timelineCard}>
-          {hasTimeline ? (
-            <Timeline
-              projectId={project.id}
-              loudness={loudness}
-              edit={edit}
-              playback={playback}
-            />
-          ) : (
-            <TimelinePlaceholder
-              hasAudio={project.hasAudio}
-              isSourceMissing={isSourceMissing}
-              failureCode={failureCode}
-            />
+          <Card style={styles.timelineCard}>
+            {hasTimeline ? (
+              <Timeline
+                projectId={project.id}
+                loudness={loudness}
+                playback={playback}
+              />
+            ) : (
+              <TimelinePlaceholder
+                hasAudio={project.hasAudio}
+                isSourceMissing={isSourceMissing}
+                failureCode={failureCode}
+              />
+            )}
+            {project.hasAudio && !isAdvancedOpen && (
+              <>
+                <Divider />
+                <StatsBar durationMs={project.durationMs} />
+              </>
+            )}
+          </Card>
+          {!layout.isFooterPinned && (
+            <View style={styles.scrollingFooter}>{footer}</View>
           )}
-          {project.hasAudio && !isAdvancedOpen && (
-            <>
-              <Divider />
-              <StatsBar durationMs={project.durationMs} stats={edit.stats} />
-            </>
-          )}
-        </Card>
-        {!layout.isFooterPinned && (
-          <View style={styles.scrollingFooter}>{footer}</View>
-        )}
-      </ScreenBody>
-      {layout.isFooterPinned && footer}
-      {isAdvancedOpen && <View style={layout.sheetSpacerStyle} />}
-    </Screen>
+        </ScreenBody>
+        {layout.isFooterPinned && footer}
+        {isAdvancedOpen && <View style={layout.sheetSpacerStyle} />}
+      </Screen>
+    </EditProvider>
   );
 }
 

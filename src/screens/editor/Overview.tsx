@@ -8,12 +8,12 @@ import { Row } from '../../components/Row';
 import { getCenterMs } from '../../domain/editor/rangeSelection';
 import { getFractionAtTime, MIN_SPAN_MS } from '../../domain/editor/viewport';
 import { buildOverviewPath } from '../../domain/editor/waveformPaths';
-import type { Segment } from '../../domain/segments';
 import { getDurationMs } from '../../domain/timeRange';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { PlaybackController } from '../../services/playback/PlaybackController';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { clamp } from '../../utils/clamp';
+import { useEdit } from './EditProvider';
 import type { ViewportControls } from './useViewport';
 import { useWaveformGesture } from './useWaveformGesture';
 
@@ -21,24 +21,27 @@ const ZOOM_STEP = 2;
 const MIN_WINDOW_WIDTH = 14;
 
 interface OverviewProps {
-  segments: Segment[];
   playback: PlaybackController;
   controls: ViewportControls;
 }
 
+function OverviewStrip({ durationMs }: { durationMs: number }): ReactElement {
+  const { segments } = useEdit();
+  const path = useMemo(
+    () => buildOverviewPath(segments, durationMs),
+    [segments, durationMs],
+  );
+  return <CutStrip path={path} style={styles.strip} />;
+}
+
 /** The whole recording with the visible part framed, between zoom buttons. */
 export function Overview({
-  segments,
   playback,
   controls: { viewport, zoomBy, centerOn },
 }: OverviewProps): ReactElement {
   const { t } = useTranslation();
   const { durationMs } = playback;
   const [{ width }, measureLayout] = useLayoutSize();
-  const path = useMemo(
-    () => buildOverviewPath(segments, durationMs),
-    [segments, durationMs],
-  );
 
   function moveTo(fraction: number): void {
     centerOn(fraction * durationMs);
@@ -68,7 +71,7 @@ export function Overview({
       />
       <GestureDetector gesture={gesture}>
         <View testID="overview" onLayout={measureLayout} style={styles.track}>
-          <CutStrip path={path} style={styles.strip} />
+          <OverviewStrip durationMs={durationMs} />
           {spanMs < durationMs && (
             <View
               style={[styles.window, { left: windowLeft, width: windowWidth }]}

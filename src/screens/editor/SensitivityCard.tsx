@@ -9,24 +9,23 @@ import { ValueSlider } from '../../components/ValueSlider';
 import { SETTING_RANGES } from '../../domain/settings';
 import { spacing } from '../../theme/tokens';
 import { formatSigned } from '../../utils/format';
-import type { Edit } from './useEdit';
+import { useEdit } from './EditProvider';
 
 const RANGE = SETTING_RANGES.thresholdDb;
 
 interface SensitivityCardProps {
-  edit: Edit;
   canAdjust: boolean;
   canCalibrate: boolean;
   onCalibrate(): void;
 }
 
 export function SensitivityCard({
-  edit: { settings, previewSettings, saveSettings },
   canAdjust,
   canCalibrate,
   onCalibrate,
 }: SensitivityCardProps): ReactElement {
   const { t } = useTranslation();
+  const { settings, previewSettings, saveSettings } = useEdit();
   const valueText = t('units.db', {
     value: formatSigned(settings.thresholdDb),
   });

@@ -5,18 +5,17 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
-import type { SegmentStats } from '../../domain/segments';
 import { spacing } from '../../theme/tokens';
 import { formatDuration, formatPercent } from '../../utils/format';
+import { useEdit } from './EditProvider';
 
 interface StatsBarProps {
   durationMs: number;
-  /** Null until the project is analysed. */
-  stats: SegmentStats | null;
 }
 
-export function StatsBar({ durationMs, stats }: StatsBarProps): ReactElement {
+export function StatsBar({ durationMs }: StatsBarProps): ReactElement {
   const { t } = useTranslation();
+  const { stats } = useEdit();
   const durationText = formatDuration(durationMs);
   const keptText = stats && formatDuration(stats.keptMs);
   const cutsText = stats && t('editor.cutCount', { count: stats.cutCount });

@@ -33,7 +33,7 @@ function RebuildProgress({
 
 /** The axis, the waveform and the overview, which share one viewport. */
 export function Timeline(props: Omit<WaveformProps, 'controls'>): ReactElement {
-  const { projectId, edit, playback } = props;
+  const { projectId, playback } = props;
   const controls = useViewport(playback);
   return (
     <>
@@ -42,11 +42,7 @@ export function Timeline(props: Omit<WaveformProps, 'controls'>): ReactElement {
         <Waveform {...props} controls={controls} />
         <RebuildProgress projectId={projectId} />
       </View>
-      <Overview
-        segments={edit.segments}
-        playback={playback}
-        controls={controls}
-      />
+      <Overview playback={playback} controls={controls} />
     </>
   );
 }

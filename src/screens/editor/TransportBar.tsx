@@ -11,19 +11,19 @@ import {
   findNextLeadIn,
   findPreviousLeadIn,
 } from '../../domain/editor/cutNavigation';
+import type { SegmentStats } from '../../domain/segments';
 import type { PlaybackController } from '../../services/playback/PlaybackController';
 import { spacing } from '../../theme/tokens';
-import type { Edit } from './useEdit';
 
 interface TransportBarProps {
   playback: PlaybackController;
-  edit: Pick<Edit, 'segments' | 'stats'>;
+  stats: SegmentStats | null;
   isSourceMissing: boolean;
 }
 
 export function TransportBar({
   playback,
-  edit: { segments, stats },
+  stats,
   isSourceMissing,
 }: TransportBarProps): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +40,10 @@ export function TransportBar({
   }
 
   function playSeam(findLeadIn: typeof findNextLeadIn): void {
-    const leadInMs = findLeadIn(segments, playback.state.getState().positionMs);
+    const leadInMs = findLeadIn(
+      playback.getSegments(),
+      playback.state.getState().positionMs,
+    );
     if (leadInMs !== undefined) {
       playback.seekTo(leadInMs);
       previewKept();

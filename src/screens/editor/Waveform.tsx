@@ -13,9 +13,9 @@ import { getDurationMs, hasOverlap } from '../../domain/timeRange';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { PlaybackController } from '../../services/playback/PlaybackController';
 import { formatDuration } from '../../utils/format';
+import { useEdit } from './EditProvider';
 import { Playhead } from './Playhead';
 import { RangeAction } from './RangeAction';
-import type { Edit } from './useEdit';
 import type { ViewportControls } from './useViewport';
 import { useWaveformGesture } from './useWaveformGesture';
 import { WaveformPlot } from './WaveformPlot';
@@ -26,7 +26,6 @@ const TAP_TOLERANCE = 6;
 export interface WaveformProps {
   projectId: string;
   loudness: Loudness | null;
-  edit: Edit;
   playback: PlaybackController;
   controls: ViewportControls;
 }
@@ -34,13 +33,13 @@ export interface WaveformProps {
 export function Waveform({
   projectId,
   loudness,
-  edit,
   playback,
   controls: { viewport, zoomBy },
 }: WaveformProps): ReactElement {
   const { t } = useTranslation();
   const [size, measureLayout] = useLayoutSize();
   const plot = { ...size, viewport };
+  const edit = useEdit();
   const { segments } = edit;
   const { forcedKeepRanges } = edit.settings;
 
@@ -66,7 +65,10 @@ export function Waveform({
       playback.seekTo(timeMs);
     },
     onDrag: fraction => {
-      setSelectedMs(undefined);
+      // Setting an unchanged value can still render once.
+      if (selectedMs !== undefined) {
+        setSelectedMs(undefined);
+      }
       playback.pause();
       playback.seekTo(getTimeAtFraction(viewport, fraction));
     },

@@ -13,7 +13,7 @@ import {
 } from '../../domain/editor/waveformPaths';
 import type { Loudness } from '../../domain/loudness';
 import { colors } from '../../theme/tokens';
-import type { Edit } from './useEdit';
+import type { Edit } from './EditProvider';
 
 interface WaveformPlotProps {
   loudness: Loudness | null;

@@ -1,6 +1,14 @@
-import { useEffect, useMemo, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
-import type { Loudness } from '../../domain/loudness';
 import type { Project } from '../../domain/project';
 import { getSettings } from '../../domain/records';
 import {
@@ -12,6 +20,8 @@ import {
 import type { EditSettings } from '../../domain/settings';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useRecords } from '../../hooks/useRecords';
+import type { PlaybackController } from '../../services/playback/PlaybackController';
+import type { Analysis } from './useAnalysis';
 
 export interface Edit {
   storedSettings: EditSettings;
@@ -19,6 +29,7 @@ export interface Edit {
   settings: EditSettings;
   /** Empty until the project is analysed. */
   segments: Segment[];
+  /** Null until the project is analysed. */
   stats: SegmentStats | null;
   /** Shows `changes` without storing them. */
   previewSettings(changes: Partial<EditSettings>): void;
@@ -26,9 +37,33 @@ export interface Edit {
   saveSettings(changes: Partial<EditSettings>): Promise<boolean>;
 }
 
-/** Reads the stored segments, which stand in while the loudness is absent. */
-function useStoredSegments(projectId: string, isNeeded: boolean): Segment[] {
-  const { storage } = useServices();
+interface EditProviderProps {
+  project: Project;
+  analysis: Analysis;
+  playback: PlaybackController;
+  children: ReactNode;
+}
+
+const EditContext = createContext<Edit | null>(null);
+
+/**
+ * Reads the stored segments while the loudness is being rebuilt or cannot be
+ * loaded. With a valid cache, computing them is faster than validating them.
+ */
+function useStoredSegments(
+  project: Project,
+  { loudness, failureCode }: Analysis,
+): Segment[] {
+  const { storage, loudness: loudnessService } = useServices();
+  const projectId = project.id;
+  const isRebuilding = useStore(
+    loudnessService.state,
+    state => state.progressByProjectId[projectId] !== undefined,
+  );
+  const isNeeded =
+    project.editSummary !== null &&
+    loudness === null &&
+    (isRebuilding || failureCode !== null);
   const [segments, setSegments] = useState<Segment[]>([]);
   useEffect(() => {
     if (isNeeded) {
@@ -38,8 +73,15 @@ function useStoredSegments(projectId: string, isNeeded: boolean): Segment[] {
   return segments;
 }
 
-export function useEdit(project: Project, loudness: Loudness | null): Edit {
-  const { analysis } = useServices();
+/** A slider step renders only the descendants that call `useEdit`. */
+export function EditProvider({
+  project,
+  analysis,
+  playback,
+  children,
+}: EditProviderProps): ReactElement {
+  const services = useServices();
+  const { loudness } = analysis;
   const runAction = useActionRunner();
   const storedSettings = useRecords(records =>
     getSettings(records, project.id),
@@ -49,28 +91,26 @@ export function useEdit(project: Project, loudness: Loudness | null): Edit {
     () => ({ ...storedSettings, ...draft }),
     [storedSettings, draft],
   );
-  const storedSegments = useStoredSegments(
-    project.id,
-    project.editSummary !== null && loudness === null,
-  );
+  const storedSegments = useStoredSegments(project, analysis);
   const segments = useMemo(
     () => (loudness ? computeSegments(loudness, settings) : storedSegments),
     [loudness, settings, storedSegments],
   );
+  useEffect(() => playback.setSegments(segments), [playback, segments]);
 
   async function saveSettings(
     changes: Partial<EditSettings>,
   ): Promise<boolean> {
     setDraft(changes);
     const isSaved = await runAction(
-      analysis.updateSettings(project.id, changes),
+      services.analysis.updateSettings(project.id, changes),
     );
     // A drag that began during the write keeps its draft.
     setDraft(latest => (latest === changes ? null : latest));
     return isSaved;
   }
 
-  return {
+  const edit = {
     storedSettings,
     settings,
     segments,
@@ -78,4 +118,13 @@ export function useEdit(project: Project, loudness: Loudness | null): Edit {
     previewSettings: setDraft,
     saveSettings,
   };
+  return <EditContext value={edit}>{children}</EditContext>;
+}
+
+export function useEdit(): Edit {
+  const edit = useContext(EditContext);
+  if (!edit) {
+    throw new Error('useEdit was called outside EditProvider');
+  }
+  return edit;
 }
