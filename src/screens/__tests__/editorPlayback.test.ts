@@ -8,6 +8,7 @@ import {
   playTo,
   returnToApp,
   scrubWaveform,
+  setSlider,
   tapButton,
   tapWaveform,
 } from './support/actions';
@@ -155,8 +156,8 @@ describe('rendering', () => {
     return { editor, waveform };
   }
 
-  test('a slider step renders the Editor and the waveform', async () => {
-    const renders = await detectRenders(() => dragSlider('Sensitivity', -30));
+  test('a saved setting renders the Editor and the waveform', async () => {
+    const renders = await detectRenders(() => setSlider('Sensitivity', -30));
 
     expect(renders).toEqual({ editor: true, waveform: true });
   });
