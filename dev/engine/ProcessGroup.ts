@@ -17,6 +17,7 @@ export interface RunningProcess {
   inputPipes: Writable[];
   /** The caller must consume it, unless it passed `outputPipe`. */
   output: Readable;
+  errorOutput: Readable;
   /** Resolves with the end of standard error after exit. Never rejects. */
   log: Promise<string>;
 }
@@ -63,6 +64,7 @@ export class ProcessGroup {
     return {
       inputPipes: child.stdio.slice(FIRST_INPUT_DESCRIPTOR) as Writable[],
       output: child.stdout as Readable,
+      errorOutput: child.stderr as Readable,
       log,
     };
   }

@@ -1,3 +1,4 @@
+import { createInterface } from 'node:readline';
 import type { Writable } from 'node:stream';
 
 import type { ProcessGroup } from './ProcessGroup';
@@ -7,22 +8,10 @@ import { getInputArguments, type SourceHeader } from './readSourceHeader';
 const TIMESTAMP_OFFSET_US = 60_000_000;
 
 /** Tolerates isolated corrupt packets, but not a corrupt part of the file. */
-const MAX_DECODE_ERROR_RATE = 0.05;
-
-// prettier-ignore
-const DECODER_ARGUMENTS = [
-  '-v', 'error', '-nostdin', '-copyts',
-  '-max_error_rate', `${MAX_DECODE_ERROR_RATE}`,
-];
-
-// prettier-ignore
-const NUT_OUTPUT_ARGUMENTS = [
-  '-map_metadata', '-1', '-map_chapters', '-1',
-  '-output_ts_offset', `${TIMESTAMP_OFFSET_US}us`,
-  '-avoid_negative_ts', 'disabled',
-  '-write_index', '0', '-flush_packets', '0',
-  '-f', 'nut', 'pipe:1',
-];
+const MAX_CORRUPT_PACKET_COUNT = 50;
+/** The wording differs between versions, and 7.1 ignores `-max_error_rate`. */
+const CORRUPT_PACKET_PATTERN =
+  /Error while decoding|Error submitting packet to decoder|Decoding error/;
 
 export interface DecodeInterval {
   decodeStartMs: number;
@@ -52,13 +41,12 @@ export function startAudioDecoders(
 
   source.audioTracks.forEach((track, trackIndex) => {
     // prettier-ignore
-    processes.startProcess('ffmpeg', [
-      ...DECODER_ARGUMENTS, ...seekArguments, ...getInputArguments(source.path),
+    startDecoder(processes, outputPipes[trackIndex], [
+      ...seekArguments, ...getInputArguments(source.path),
       '-map', `0:${track.index}`,
       '-af', `atrim=end=${endUs}us`,
       '-c:a', 'pcm_f32le',
-      ...NUT_OUTPUT_ARGUMENTS,
-    ], { outputPipe: outputPipes[trackIndex] });
+    ]);
   });
 }
 
@@ -70,12 +58,37 @@ export function startVideoDecoder(
   outputPipe: Writable,
 ): void {
   // prettier-ignore
-  processes.startProcess('ffmpeg', [
-    ...DECODER_ARGUMENTS, ...getInputArguments(source.path),
+  startDecoder(processes, outputPipe, [
+    ...getInputArguments(source.path),
     '-map', `0:${source.video.index}`,
     '-vf', filters.join(','),
     '-fps_mode', 'passthrough', '-enc_time_base', '1:1000000',
     '-c:v', 'rawvideo',
-    ...NUT_OUTPUT_ARGUMENTS,
+  ]);
+}
+
+function startDecoder(
+  processes: ProcessGroup,
+  outputPipe: Writable,
+  streamArguments: string[],
+): void {
+  // prettier-ignore
+  const { errorOutput } = processes.startProcess('ffmpeg', [
+    '-v', 'repeat+error', '-nostdin', '-copyts',
+    ...streamArguments,
+    '-map_metadata', '-1', '-map_chapters', '-1',
+    '-output_ts_offset', `${TIMESTAMP_OFFSET_US}us`,
+    '-avoid_negative_ts', 'disabled',
+    '-write_index', '0', '-flush_packets', '0', '-f', 'nut', 'pipe:1',
   ], { outputPipe });
+
+  let corruptPacketCount = 0;
+  createInterface(errorOutput).on('line', line => {
+    corruptPacketCount += CORRUPT_PACKET_PATTERN.test(line) ? 1 : 0;
+    if (corruptPacketCount > MAX_CORRUPT_PACKET_COUNT) {
+      processes.killProcesses(
+        `More than ${MAX_CORRUPT_PACKET_COUNT} packets are corrupt`,
+      );
+    }
+  });
 }

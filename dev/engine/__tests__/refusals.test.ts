@@ -1,7 +1,11 @@
 import { readdirSync, writeFileSync } from 'node:fs';
 
 import { createHeadlessServices } from '../../cli/createHeadlessServices';
-import { cutRecording, expectNear } from './support/cutRecording';
+import {
+  cutRecording,
+  expectKeptDuration,
+  expectNear,
+} from './support/cutRecording';
 import {
   createAudio,
   createFile,
@@ -153,4 +157,13 @@ test('imports an interrupted recording that declares no duration', async () => {
   const { durationMs } = await imports.importVideo();
 
   expectNear(durationMs, 3750, 1000);
+});
+
+test('exports a recording with a few corrupt packets', async () => {
+  const sourcePath = editFile(generateRecording(INDEX_FIRST), bytes => {
+    const offset = Math.floor(bytes.length / 2);
+    return bytes.fill(0, offset, offset + 1000);
+  });
+
+  expectKeptDuration(await cutRecording(sourcePath));
 });
