@@ -44,6 +44,10 @@ export class PlaybackController {
     this.player = player;
   }
 
+  getSegments(): Segment[] {
+    return this.segments;
+  }
+
   setSegments(segments: Segment[]): void {
     this.segments = segments;
     this.scheduleJump();
