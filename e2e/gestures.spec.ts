@@ -104,3 +104,18 @@ test.describe('project rows', () => {
     await expect(app.getProjectRows()).toHaveText([/night-circuit/]);
   });
 });
+
+test('dragging a sheet down closes it', async ({ app, page }) => {
+  await app.openFake();
+  await app.tapButton('Settings');
+  await app.tapButton(/^Language/);
+  const title = page.getByRole('heading', { name: 'Language' });
+  await title.hover();
+  const { x, y, width } = (await title.boundingBox())!;
+
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + 160, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

@@ -4,7 +4,8 @@ import { createFakeDependencies } from '../../../../dev/fakes/createFakeDependen
 import { reportLayouts } from './platform';
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  // Starts at noon, so that "Today" holds for the whole test.
+  jest.useFakeTimers({ now: new Date('2026-03-01T12:00') });
 });
 
 /** Longer than a fake job, and shorter than a toast's visibility. */
