@@ -31,3 +31,13 @@ export function summarizeCuts(
   }
   return summary;
 }
+
+/** Returns the cuts of the whole recording as at most `maxCount` ranges. */
+export function summarizeAllCuts(
+  segments: Segment[],
+  durationMs: number,
+  maxCount: number,
+): TimeRange[] {
+  const range = { startMs: 0, endMs: durationMs };
+  return summarizeCuts(segments, range, durationMs / maxCount);
+}

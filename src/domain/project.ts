@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { summarizeCuts } from './cutSummary';
+import { summarizeAllCuts } from './cutSummary';
 import { AppError } from './errors';
 import { computeStats, type Segment } from './segments';
 import { timeRangeSchema } from './timeRange';
@@ -71,11 +71,7 @@ export function createEditSummary(
   segments: Segment[],
   durationMs: number,
 ): EditSummary {
-  const cuts = summarizeCuts(
-    segments,
-    { startMs: 0, endMs: durationMs },
-    durationMs / CUT_SUMMARY_LENGTH,
-  );
+  const cuts = summarizeAllCuts(segments, durationMs, CUT_SUMMARY_LENGTH);
   return { ...computeStats(segments), cuts };
 }
 

@@ -1,6 +1,6 @@
 import { clamp } from '../../utils/clamp';
 import type { Size } from '../crop';
-import { summarizeCuts } from '../cutSummary';
+import { summarizeAllCuts, summarizeCuts } from '../cutSummary';
 import type { Segment } from '../segments';
 import {
   findRangeIndex,
@@ -119,10 +119,6 @@ export function buildOverviewPath(
   segments: Segment[],
   durationMs: number,
 ): string {
-  const cuts = summarizeCuts(
-    segments,
-    { startMs: 0, endMs: durationMs },
-    durationMs / OVERVIEW_CUT_COUNT,
-  );
+  const cuts = summarizeAllCuts(segments, durationMs, OVERVIEW_CUT_COUNT);
   return buildStripPath(cuts, durationMs);
 }
