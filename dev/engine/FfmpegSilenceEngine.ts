@@ -47,6 +47,8 @@ export class FfmpegSilenceEngine implements SilenceEngine {
   private readonly runningJobs = new Map<string, ProcessGroup>();
   private readonly listeners = new Set<(event: JobProgress) => void>();
 
+  private latestHeader?: { fileVersion: string; header: SourceHeader };
+
   constructor(private readonly options: FfmpegSilenceEngineOptions) {}
 
   probeVideo(uri: string): Promise<VideoProbe> {
@@ -148,7 +150,7 @@ export class FfmpegSilenceEngine implements SilenceEngine {
     this.runningJobs.set(jobId, processes);
     try {
       await this.requireSource(uri);
-      const source = await readSourceHeader(processes, fileURLToPath(uri));
+      const source = await this.loadHeader(processes, fileURLToPath(uri));
       const result = await operation(processes, source);
       // Rejects if the job was cancelled after its last process had exited.
       await processes.waitForExit();
@@ -165,6 +167,21 @@ export class FfmpegSilenceEngine implements SilenceEngine {
     } finally {
       this.runningJobs.delete(jobId);
     }
+  }
+
+  /** Starting ffprobe takes about a tenth of a one-hour analysis. */
+  private async loadHeader(
+    processes: ProcessGroup,
+    sourcePath: string,
+  ): Promise<SourceHeader> {
+    const { size, ctimeMs } = await fs.stat(sourcePath);
+    const fileVersion = [size, ctimeMs, sourcePath].join();
+    if (this.latestHeader?.fileVersion === fileVersion) {
+      return this.latestHeader.header;
+    }
+    const header = await readSourceHeader(processes, sourcePath);
+    this.latestHeader = { fileVersion, header };
+    return header;
   }
 
   private async requireSource(uri: string): Promise<void> {

@@ -23,7 +23,10 @@ export function getDecodedOriginUs(source: SourceHeader): number {
   return source.originUs + TIMESTAMP_OFFSET_US;
 }
 
-/** Decodes track N to `outputPipes[N]`, at its own rate and channel count. */
+/**
+ * Decodes track N to `outputPipes[N]`, at its own rate and channel count. The
+ * samples are 16-bit, like MediaCodec's, which halves the bytes to pipe.
+ */
 export function startAudioDecoders(
   processes: ProcessGroup,
   source: SourceHeader,
@@ -45,7 +48,7 @@ export function startAudioDecoders(
       ...seekArguments, ...getInputArguments(source.path),
       '-map', `0:${track.index}`,
       '-af', `atrim=end=${endUs}us`,
-      '-c:a', 'pcm_f32le',
+      '-c:a', 'pcm_s16le',
     ]);
   });
 }

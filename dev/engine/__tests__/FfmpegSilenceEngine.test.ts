@@ -1,4 +1,10 @@
-import { existsSync, readFileSync, rmSync, truncateSync } from 'node:fs';
+import {
+  copyFileSync,
+  existsSync,
+  readFileSync,
+  rmSync,
+  truncateSync,
+} from 'node:fs';
 
 import {
   createEngine,
@@ -35,6 +41,16 @@ describe('probeVideo', () => {
       videoBitrate: expect.closeTo(412_871, -4),
       videoCodec: 'h264',
     });
+  });
+
+  test('reads a file again after it was replaced', async () => {
+    const sourcePath = generateRecording();
+    await engine.probeVideo(getUri(sourcePath));
+    copyFileSync(generateRecording({ audioTracks: [] }), sourcePath);
+
+    const probe = await engine.probeVideo(getUri(sourcePath));
+
+    expect(probe.hasAudio).toBe(false);
   });
 
   test('reports the nominal rate of a variable frame rate', async () => {

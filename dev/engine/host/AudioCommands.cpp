@@ -31,10 +31,10 @@ class AudioTracks {
     }
     NutReader& reader = readers_[*trackIndex];
     if (reader.readFrame(frame_)) {
-      const size_t frameCount = frame_.bytes.size() / sizeof(float) / reader.getChannelCount();
+      const size_t frameCount = frame_.bytes.size() / sizeof(int16_t) / reader.getChannelCount();
       sink.pushPcm(*trackIndex,
-                   {frame_.bytes.data(), frameCount, SampleFormat::kFloat32,
-                    reader.getSampleRateHz(), reader.getChannelCount(), frame_.timestampUs});
+                   {frame_.bytes.data(), frameCount, SampleFormat::kInt16, reader.getSampleRateHz(),
+                    reader.getChannelCount(), frame_.timestampUs});
     } else {
       sink.endTrack(*trackIndex);
     }

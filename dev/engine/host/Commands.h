@@ -7,7 +7,7 @@
 
 namespace lullcut::host {
 
-/// Decoded track N arrives as NUT on descriptor kFirstTrackDescriptor + N. Audio is Float32 and
+/// Decoded track N arrives as NUT on descriptor kFirstTrackDescriptor + N. Audio is Int16 and
 /// video is I420. `originUs` is the NUT timestamp of the container's time zero.
 inline constexpr int kFirstTrackDescriptor = 3;
 
