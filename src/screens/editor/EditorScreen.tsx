@@ -77,7 +77,8 @@ function Editor({ project }: { project: Project }): ReactElement {
         <ScreenHeader title={project.name} action={exportButton} />
         <RunningExportBanner />
         <ScreenBody onLayout={layout.measureBody}>
-          <View style={layout.previewStyle}>
+          {/* A flattened view would re-parent the video when its style changes. */}
+          <View collapsable={false} style={layout.previewStyle}>
             <SourcePreview
               project={project}
               playback={playback}

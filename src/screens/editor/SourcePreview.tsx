@@ -30,7 +30,9 @@ export const SourcePreview = memo(function SourcePreviewView({
     // A deleted source has its own message, and recovers when it returns.
     setHasFailed(await sources.checkSource(project).catch(() => true));
   }, [sources, project]);
-  const problem = isSourceMissing ? 'sourceMissing' : hasFailed && 'noPreview';
+  const messageKey = isSourceMissing
+    ? 'sourceMissing'
+    : hasFailed && 'noPreview';
 
   return (
     <View style={styles.frame}>
@@ -39,11 +41,11 @@ export const SourcePreview = memo(function SourcePreviewView({
         blurRadius={BACKDROP_BLUR_RADIUS}
         style={styles.backdrop}
       />
-      {problem ? (
+      {messageKey ? (
         <Message
           isCompact
-          title={t(`editor.${problem}.title`)}
-          detail={t(`editor.${problem}.detail`)}
+          title={t(`editor.${messageKey}.title`)}
+          detail={t(`editor.${messageKey}.detail`)}
         />
       ) : (
         <VideoSurface

@@ -11,7 +11,7 @@ import { spacing } from '../../theme/tokens';
 const MIN_PREVIEW_HEIGHT = 48;
 /** Above this text scale, a pinned footer would leave no room for the body. */
 const MAX_PINNED_FONT_SCALE = 1.3;
-/** Below this body height, the preview yields to the waveform and the drawer. */
+/** Below this body height, the preview collapses while the sheet is open. */
 const MIN_BODY_HEIGHT_WITH_PREVIEW = 280;
 /** A tall source's preview is at most this much of its width high. */
 const MAX_HEIGHT_RATIO = 0.7;
@@ -19,7 +19,7 @@ const MAX_HEIGHT_RATIO = 0.7;
 interface EditorLayout {
   isFooterPinned: boolean;
   previewStyle: ViewStyle;
-  /** Takes the footer's position, so that the body ends above the drawer. */
+  /** Takes the footer's position, so that the body ends above the sheet. */
   sheetSpacerStyle: ViewStyle;
   measureBody(event: LayoutChangeEvent): void;
   measureSheet(event: LayoutChangeEvent): void;
@@ -41,7 +41,8 @@ export function useEditorLayout(
     (body.width - 2 * spacing.lg) * heightRatio,
     MIN_PREVIEW_HEIGHT,
   );
-  const flexBasis =
+  // Not flexBasis, which Yoga ignores inside a scroll view.
+  const baseHeight =
     isFooterPinned || isAdvancedOpen ? MIN_PREVIEW_HEIGHT : maxHeight;
   const isPreviewCollapsed =
     isAdvancedOpen && body.height < MIN_BODY_HEIGHT_WITH_PREVIEW;
@@ -49,7 +50,7 @@ export function useEditorLayout(
     isFooterPinned,
     previewStyle: isPreviewCollapsed
       ? { height: 0, overflow: 'hidden' }
-      : { flexGrow: 3, flexBasis, maxHeight },
+      : { flexGrow: 3, height: baseHeight, maxHeight },
     sheetSpacerStyle: {
       height: Math.max(sheet.height + spacing.sm - bottomPadding, 0),
     },

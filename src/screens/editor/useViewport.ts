@@ -18,7 +18,7 @@ export interface ViewportControls {
 }
 
 /**
- * The waveform's visible range, which turns a page when the playhead leaves it.
+ * The waveform's visible range, which advances when the playhead leaves it.
  * It lives in a store, which unlike React state skips unchanged values without
  * a render.
  */
