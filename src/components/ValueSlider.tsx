@@ -1,6 +1,11 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type AccessibilityActionEvent,
+} from 'react-native';
 import { colors, opacities, sizes } from '../theme/tokens';
 import { clamp } from '../utils/clamp';
 
@@ -15,7 +20,7 @@ interface ValueSliderProps {
   disabled?: boolean;
   /** Called on every step. */
   onChange(value: number): void;
-  /** Called once the user has settled on a value. */
+  /** Called on release, and after each adjustment by a screen reader. */
   onCommit?(value: number): void;
 }
 
@@ -75,6 +80,11 @@ export function ValueSlider({
 }
 
 const styles = StyleSheet.create({
-  slider: { height: sizes.touchTarget },
+  slider: {
+    height: sizes.touchTarget,
+    // The library styles only its wrapper. In a row, Android's native view
+    // stretches to this height; in a column, it is only as high as its thumb.
+    flexDirection: Platform.OS === 'android' ? 'row' : 'column',
+  },
   disabled: { opacity: opacities.disabled },
 });
