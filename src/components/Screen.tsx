@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomPadding } from '../hooks/useBottomPadding';
@@ -23,6 +23,9 @@ export function Screen({ children, overlay }: ScreenProps): ReactElement {
     <View style={styles.screen}>
       <View
         aria-hidden={Boolean(overlay)}
+        // Otherwise the native view exists only while it is hidden, and each
+        // overlay would re-parent the children, including a video's surface.
+        collapsable={false}
         style={[styles.column, safeAreaPadding]}
       >
         {children}
@@ -44,8 +47,8 @@ export function ScreenBody({ style, ...viewProps }: ViewProps): ReactElement {
 }
 
 /** The part of a screen that stays at the bottom. */
-export function ScreenFooter(viewProps: ViewProps): ReactElement {
-  return <View {...viewProps} style={styles.footer} />;
+export function ScreenFooter({ children }: PropsWithChildren): ReactElement {
+  return <View style={styles.footer}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
