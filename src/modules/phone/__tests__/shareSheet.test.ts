@@ -1,8 +1,12 @@
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 // The library's JavaScript runs as it is; only its native module is replaced.
 const open = jest.fn();
-NativeModules.RNShare = { open, getConstants: () => ({}) };
+NativeModules.RNShare = {
+  open,
+  isBase64File: async () => false,
+  getConstants: () => ({}),
+};
 const { shareSheet } = require('../shareSheet');
 
 const VIDEO_URI = 'file:///Caches/raid%20night.mp4';
@@ -15,6 +19,21 @@ test('shares the URI as an MP4 video', async () => {
   expect(open.mock.lastCall[0]).toMatchObject({
     urls: [VIDEO_URI],
     type: 'video/mp4',
+  });
+});
+
+test('passes a content URI on Android as url, the option that the patch covers', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const url = 'content://media/external_primary/video/media/42';
+  open.mockResolvedValue({ success: true });
+
+  await shareSheet.shareVideo(url);
+  platform.restore();
+
+  expect(open.mock.lastCall[0]).toEqual({
+    url,
+    type: 'video/mp4',
+    failOnCancel: false,
   });
 });
 
