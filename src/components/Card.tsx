@@ -1,4 +1,9 @@
-import { Children, Fragment, type ReactElement } from 'react';
+import {
+  Children,
+  Fragment,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, radii, spacing } from '../theme/tokens';
 
@@ -7,7 +12,7 @@ export function Card({ style, ...viewProps }: ViewProps): ReactElement {
 }
 
 /** A card with a divider between its children. */
-export function ListCard({ children }: ViewProps): ReactElement {
+export function ListCard({ children }: PropsWithChildren): ReactElement {
   return (
     <Card>
       {Children.toArray(children).map((child, index) => (

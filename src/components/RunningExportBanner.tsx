@@ -11,7 +11,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** Shows a running export outside its screen, and leads back to it. */
+/** Shows a running export outside its screen, and navigates to it. */
 export function RunningExportBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();

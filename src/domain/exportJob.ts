@@ -29,7 +29,10 @@ export const exportJobSchema = z.object({
   createdAt: z.iso.datetime(),
 });
 export type ExportJob = z.infer<typeof exportJobSchema>;
-export type ExportJobState = ExportJob['state'];
+type ExportJobState = ExportJob['state'];
+
+/** The next state of a job, and the fields that change with it. */
+export type JobChanges = Partial<ExportJob> & { state: ExportJobState };
 
 /** A job whose file is in the gallery. */
 export type SavedExport = ExportJob & { state: 'done'; outputUri: string };
@@ -68,10 +71,7 @@ export function createExportJob(
   };
 }
 
-export function transitionJob(
-  job: ExportJob,
-  changes: Partial<ExportJob> & { state: ExportJobState },
-): ExportJob {
+export function transitionJob(job: ExportJob, changes: JobChanges): ExportJob {
   if (!NEXT_STATES[job.state].includes(changes.state)) {
     throw new AppError(
       'INVALID_ARGUMENT',

@@ -9,7 +9,7 @@ const MAX_SOURCE_MS = 60 * 60_000;
 const DURATION_TOLERANCE_MS = 300;
 const CUT_SUMMARY_LENGTH = 10;
 
-export const sourcePropertiesSchema = z.object({
+const sourcePropertiesSchema = z.object({
   durationMs: z.int().positive(),
   width: z.int().min(2),
   height: z.int().min(2),

@@ -53,11 +53,15 @@ export function subtractRanges(
       firstIndex++;
     }
     let startMs = range.startMs;
-    for (let i = firstIndex; exclusions[i]?.startMs < range.endMs; i++) {
-      if (exclusions[i].startMs > startMs) {
-        remainders.push({ startMs, endMs: exclusions[i].startMs });
+    for (
+      let index = firstIndex;
+      exclusions[index]?.startMs < range.endMs;
+      index++
+    ) {
+      if (exclusions[index].startMs > startMs) {
+        remainders.push({ startMs, endMs: exclusions[index].startMs });
       }
-      startMs = exclusions[i].endMs;
+      startMs = exclusions[index].endMs;
     }
     if (startMs < range.endMs) {
       remainders.push({ startMs, endMs: range.endMs });

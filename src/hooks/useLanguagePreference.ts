@@ -4,7 +4,7 @@ import { getPreferences } from '../domain/records';
 import { resolveLanguage } from '../i18n/createI18n';
 import { useRecords } from './useRecords';
 
-/** Keeps the app's language in step with the stored preference. */
+/** Keeps the app's language in sync with the stored preference. */
 export function useLanguagePreference(systemLanguageTags: string[]): void {
   const { i18n } = useTranslation();
   const preference = useRecords(records => getPreferences(records).language);

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 /**
  * Calls the memoised `refresh` when the screen gains focus and when the app
  * returns to the foreground, since files and permissions change outside it.
- * A failed refresh leaves the previous answer on screen.
+ * A failed refresh leaves the previous result on screen.
  */
 export function useRefreshOnReturn(refresh: () => Promise<unknown>): void {
   useFocusEffect(

@@ -3,7 +3,7 @@ import {
   hasReusableRender,
   transitionJob,
   type ExportJob,
-  type ExportJobState,
+  type JobChanges,
 } from '../domain/exportJob';
 import { createGalleryFileName } from '../domain/fileNames';
 import type { Project } from '../domain/project';
@@ -25,8 +25,6 @@ export interface ExportContext extends ServiceContext {
   sources: SourceService;
   galleryAccess: PermissionService;
 }
-
-type JobChanges = Partial<ExportJob> & { state: ExportJobState };
 
 function getFinalEvent(job: ExportJob, project: Project): ProjectEvent {
   if (job.state !== 'done') {
@@ -139,7 +137,7 @@ export class ExportRun {
     await galleryAccess.requireAccess();
     // The gallery receives a copy, which needs the file's size again.
     await this.requireFreeSpace(this.job.outputBytes);
-    // The last chance to cancel: the platforms cannot abort a gallery save.
+    // The last cancellation point: the platforms cannot abort a gallery save.
     throwIfAborted(this.signal);
     const fileName = createGalleryFileName(this.getProject().name);
     return engine.saveToGallery(this.renderPath, fileName);

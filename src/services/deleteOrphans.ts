@@ -23,7 +23,7 @@ async function deleteOrphanedProjectData(
   context: ServiceContext,
 ): Promise<void> {
   const { files, storage } = context;
-  // A source copy may be the user's only one, so any doubt keeps them all.
+  // A source copy may be the user's only one, so all stay if a record may be lost.
   if (!(await storage.hasAllRecords('projects'))) {
     return;
   }

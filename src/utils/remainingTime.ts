@@ -9,7 +9,7 @@ export interface ProgressSample {
   progress: number;
 }
 
-/** The ends of the latest uninterrupted stretch of progress. */
+/** The first and last sample since the latest pause or restart. */
 export interface ProgressSpan {
   first: ProgressSample;
   last: ProgressSample;
@@ -32,9 +32,9 @@ export function estimateRemainingMs({
   last,
 }: ProgressSpan): number | null {
   const elapsedMs = last.timeMs - first.timeMs;
-  const progressMade = last.progress - first.progress;
-  if (elapsedMs < MIN_MEASUREMENT_MS || progressMade <= 0) {
+  const progressDelta = last.progress - first.progress;
+  if (elapsedMs < MIN_MEASUREMENT_MS || progressDelta <= 0) {
     return null;
   }
-  return ((1 - last.progress) * elapsedMs) / progressMade;
+  return ((1 - last.progress) * elapsedMs) / progressDelta;
 }

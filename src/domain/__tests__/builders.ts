@@ -2,7 +2,7 @@ import { createExportJob } from '../exportJob';
 import { createLoudness, WINDOW_MS } from '../loudness';
 
 export const PROJECT_ID = '11111111-1111-4111-8111-111111111111';
-export const JOB_ID = '22222222-2222-4222-8222-222222222222';
+const JOB_ID = '22222222-2222-4222-8222-222222222222';
 const CREATED_AT = '2026-03-01T10:00:00.000Z';
 
 export const LOUD_DB = -20;

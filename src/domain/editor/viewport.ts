@@ -5,7 +5,7 @@ export const MIN_SPAN_MS = 4000;
 const INITIAL_SPAN_MS = 30_000;
 /** A recording up to this length is readable whole. */
 const MAX_UNZOOMED_MS = 60_000;
-/** Where a followed playhead lands, as a fraction of the width. */
+/** The playhead's position after `followTime`, as a fraction of the width. */
 const FOLLOW_FRACTION = 0.15;
 
 /**
@@ -55,7 +55,7 @@ export function zoomViewport(
   return createViewport({ timeMs, fraction }, spanMs, durationMs);
 }
 
-/** Returns the same object if it shows `timeMs`, or else the page that does. */
+/** Returns the same object if it shows `timeMs`, or else one that does. */
 export function followTime(
   viewport: TimeRange,
   timeMs: number,

@@ -82,7 +82,7 @@ test('Previous cut plays from just before the previous seam', async () => {
   expect(getSeekTimesMs()).toEqual([18_000, 11_650]);
 });
 
-test('turns the page when the playhead leaves the visible range', async () => {
+test('moves the viewport when the playhead leaves the visible range', async () => {
   await tapButton('Play');
 
   await playTo(30_500);

@@ -9,7 +9,7 @@ import { RunningExportBanner } from '../../components/RunningExportBanner';
 import { ScreenFooter } from '../../components/Screen';
 import { hasReusableRender, type ExportJob } from '../../domain/exportJob';
 import type { Project } from '../../domain/project';
-import { OutputStage } from './OutputStage';
+import { OutputPreview } from './OutputPreview';
 
 interface ExportFailureProps {
   project: Project;
@@ -30,7 +30,7 @@ export function ExportFailure({
   return (
     <>
       <RunningExportBanner />
-      <OutputStage
+      <OutputPreview
         project={project}
         job={job}
         overlay={<Icon name="alert-circle" color="removed" size={52} />}
@@ -39,7 +39,7 @@ export function ExportFailure({
           title={t(isRendered ? 'export.saveFailed' : 'export.failed')}
           detail={t(`errors.${errorCode}`)}
         />
-      </OutputStage>
+      </OutputPreview>
       <ScreenFooter>
         {isRendered && (
           <Footnote icon="checkmark-circle" text={t('export.renderKept')} />

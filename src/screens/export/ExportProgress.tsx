@@ -11,7 +11,7 @@ import { useServices } from '../../context/ServicesContext';
 import type { ExportJob } from '../../domain/exportJob';
 import type { Project } from '../../domain/project';
 import { formatPercent, getPercent } from '../../utils/format';
-import { OutputStage } from './OutputStage';
+import { OutputPreview } from './OutputPreview';
 import { useRemainingMs } from './useRemainingMs';
 
 /** Longer times are shown in minutes. */
@@ -51,7 +51,7 @@ export function ExportProgress({
 
   return (
     <>
-      <OutputStage project={project} job={job} progress={progress}>
+      <OutputPreview project={project} job={job} progress={progress}>
         <View
           accessible
           role="progressbar"
@@ -67,7 +67,7 @@ export function ExportProgress({
             {statusText}
           </AppText>
         </View>
-      </OutputStage>
+      </OutputPreview>
       <ScreenFooter>
         <Footnote
           icon="information-circle-outline"

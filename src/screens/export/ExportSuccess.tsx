@@ -7,7 +7,7 @@ import { ScreenFooter } from '../../components/Screen';
 import type { SavedExport } from '../../domain/exportJob';
 import type { Project } from '../../domain/project';
 import { formatDuration, formatExportSummary } from '../../utils/format';
-import { OutputStage } from './OutputStage';
+import { OutputPreview } from './OutputPreview';
 
 /** Less than this would be shown as "0:00 of silence gone". */
 const MIN_REMOVED_MS = 500;
@@ -31,9 +31,9 @@ export function ExportSuccess({
       : t('export.complete');
   return (
     <>
-      <OutputStage project={project} job={savedExport}>
+      <OutputPreview project={project} job={savedExport}>
         <Message title={title} detail={formatExportSummary(savedExport)} />
-      </OutputStage>
+      </OutputPreview>
       <ScreenFooter>
         <SavedExportToast savedExport={savedExport} />
         <Button variant="secondary" label={t('common.done')} onPress={onDone} />

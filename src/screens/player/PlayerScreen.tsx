@@ -28,7 +28,7 @@ export function PlayerScreen({ route }: RouteProps<'Player'>): ReactElement {
   const project = useProject(savedExport.projectId);
   const playback = usePlayback(savedExport.outputDurationMs);
   const { shareExport, isSharing } = useShareExport(savedExport);
-  const [stage, measureStage] = useLayoutSize();
+  const [videoArea, measureVideoArea] = useLayoutSize();
   const [hasFailed, setHasFailed] = useState(false);
   const handleError = useCallback(() => setHasFailed(true), []);
   useEffect(() => playback.play(), [playback]);
@@ -37,7 +37,7 @@ export function PlayerScreen({ route }: RouteProps<'Player'>): ReactElement {
     <Screen>
       <ScreenHeader title={project?.name ?? t('export.title')} />
       <RunningExportBanner />
-      <View onLayout={measureStage} style={styles.stage}>
+      <View onLayout={measureVideoArea} style={styles.videoArea}>
         {hasFailed ? (
           <Message
             illustration={
@@ -48,7 +48,10 @@ export function PlayerScreen({ route }: RouteProps<'Player'>): ReactElement {
           />
         ) : (
           <View
-            style={[styles.frame, fitSize(getOutputSize(savedExport), stage)]}
+            style={[
+              styles.frame,
+              fitSize(getOutputSize(savedExport), videoArea),
+            ]}
           >
             <VideoSurface
               uri={savedExport.outputUri}
@@ -86,7 +89,7 @@ export function PlayerScreen({ route }: RouteProps<'Player'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stage: {
+  videoArea: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',

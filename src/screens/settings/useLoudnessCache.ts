@@ -5,13 +5,13 @@ import { useServices } from '../../context/ServicesContext';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 
-interface LoudnessCache {
+interface LoudnessCacheControls {
   /** Null until measured. */
   cacheBytes: number | null;
   clearCache(): Promise<void>;
 }
 
-export function useLoudnessCache(): LoudnessCache {
+export function useLoudnessCache(): LoudnessCacheControls {
   const { t } = useTranslation();
   const { loudness } = useServices();
   const runAction = useActionRunner();

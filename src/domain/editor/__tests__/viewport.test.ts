@@ -84,7 +84,7 @@ describe('followTime', () => {
     });
   });
 
-  test('ends the last page at the end of the recording', () => {
+  test('ends the last viewport at the end of the recording', () => {
     expect(followTime(VIEWPORT, 119_000, DURATION_MS)).toEqual({
       startMs: 100_000,
       endMs: DURATION_MS,

@@ -55,7 +55,7 @@ function ProgressRing({
   );
 }
 
-interface OutputStageProps {
+interface OutputPreviewProps {
   project: Project;
   job: ExportJob;
   /** From 0 to 1. Draws a ring around the frame. */
@@ -66,13 +66,13 @@ interface OutputStageProps {
 }
 
 /** A still frame in the shape of the job's output, above `children`. */
-export function OutputStage({
+export function OutputPreview({
   project,
   job,
   progress,
   overlay,
   children,
-}: OutputStageProps): ReactElement {
+}: OutputPreviewProps): ReactElement {
   const [box, measureLayout] = useLayoutSize();
   const output = getOutputSize(job);
   const frame = fitSize(output, {
