@@ -2,7 +2,9 @@ import { clamp } from '../utils/clamp';
 import { computeCrop, type Aspect, type Crop, type Size } from './crop';
 import type { SourceProperties } from './project';
 
-const AUDIO_BITRATE = 128_000;
+export const AUDIO_BITRATE = 128_000;
+/** The MP4 headers, which matter only in an export of under a second. */
+const CONTAINER_BYTES = 4096;
 const EFFICIENT_CODECS = ['hevc', 'vp9', 'av1'];
 /** H.264 needs this much more bitrate to match an efficient codec. */
 const EFFICIENT_CODEC_FACTOR = 1.5;
@@ -47,7 +49,8 @@ export function createRenderPlan(
   const crop = computeCrop(source, aspect);
   const videoBitrate = computeVideoBitrate(source, crop);
   const totalBitrate = videoBitrate + (source.hasAudio ? AUDIO_BITRATE : 0);
-  const estimatedBytes = Math.ceil((totalBitrate / 8) * (keptMs / 1000));
+  const estimatedBytes =
+    CONTAINER_BYTES + Math.ceil((totalBitrate / 8) * (keptMs / 1000));
   const requiredFreeBytes = Math.ceil(FREE_SPACE_FACTOR * estimatedBytes);
   return { crop, videoBitrate, estimatedBytes, requiredFreeBytes };
 }

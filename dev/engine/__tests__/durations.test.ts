@@ -1,3 +1,6 @@
+import { statSync } from 'node:fs';
+
+import { runCutVideo } from '../../cli/runCutVideo';
 import {
   cutRecording,
   expectKeptDuration,
@@ -53,4 +56,21 @@ test('exports a source of exactly 60 minutes', async () => {
   expectKeptDuration(result);
   // Each tone starts on a frame, so the tolerance of 30 fps still applies.
   expectSync(result, { onsetsMs: [2000, 1_800_000, 3_598_000] });
+});
+
+test('keeps a 100 ms export within 1.2 times its estimate', async () => {
+  const sourcePath = generateRecording({
+    durationSeconds: 0.1,
+    audioTracks: [createAudio('0.3*sin(2*PI*440*t)')],
+  });
+  const outputPath = `${sourcePath}.export.mp4`;
+
+  const { estimatedBytes } = await runCutVideo({
+    sourcePath,
+    outputPath,
+    aspect: 'landscape_16_9',
+    settings: { thresholdDb: -40 },
+  });
+
+  expect(statSync(outputPath).size).toBeLessThanOrEqual(1.2 * estimatedBytes);
 });

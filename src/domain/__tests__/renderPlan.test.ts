@@ -36,23 +36,23 @@ describe('computeVideoBitrate', () => {
 });
 
 describe('createRenderPlan', () => {
-  it('estimates the size from the video bitrate plus 128 kbps', () => {
+  it('estimates the size from the video bitrate, 128 kbps and the headers', () => {
     expect(
       createRenderPlan(SOURCE, 'landscape_16_9', 8000).estimatedBytes,
-    ).toBe(10_128_000);
+    ).toBe(10_132_096);
   });
 
   it('adds no audio bitrate for a source without audio', () => {
     const source = { ...SOURCE, hasAudio: false };
     expect(
       createRenderPlan(source, 'landscape_16_9', 8000).estimatedBytes,
-    ).toBe(10_000_000);
+    ).toBe(10_004_096);
   });
 
   it('requires 1.2 times the estimate as free space', () => {
     expect(
       createRenderPlan(SOURCE, 'landscape_16_9', 8000).requiredFreeBytes,
-    ).toBe(12_153_600);
+    ).toBe(12_158_516);
   });
 
   it('derives the bitrate from the cropped frame', () => {

@@ -13,8 +13,8 @@ import {
 
 /** 79.5 s at 8 Mbps, which the fake renders exactly. */
 const RENDERED_BYTES = 79_500_000;
-/** 1.2 × 79.5 s × (8 Mbps + 128 kbps). */
-const REQUIRED_BYTES = 96_926_400;
+/** 1.2 × (79.5 s × (8 Mbps + 128 kbps) + 4,096 bytes). */
+const REQUIRED_BYTES = 96_931_316;
 
 let app;
 let projectId;
