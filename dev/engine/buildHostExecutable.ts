@@ -6,7 +6,7 @@ const BUILD_DIRECTORY = path.resolve(__dirname, '../../build/host');
 
 /**
  * Builds the C++ core and its host executable incrementally, and resolves with
- * the executable's path. Concurrent callers, in any process, take turns.
+ * the executable's path. Concurrent callers, in any process, wait on a file lock.
  */
 export async function buildHostExecutable(): Promise<string> {
   await promisify(execFile)('cmake', [

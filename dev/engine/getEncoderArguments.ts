@@ -1,6 +1,6 @@
+import { AUDIO_BITRATE } from '../../src/domain/renderPlan';
 import type { RenderRequest } from '../../src/modules/SilenceEngine';
 
-const AUDIO_BITRATE = 128_000;
 const KEYFRAME_INTERVAL_SECONDS = 2;
 /** Visually lossless, so that the bitrate limits all but trivial pictures. */
 const CONSTANT_RATE_FACTOR = 14;
@@ -18,7 +18,7 @@ export function getEncoderArguments(
 ): string[] {
   const keptSeconds = keptMs / 1000;
   // A mostly static recording has a low mean bitrate, and draws on the buffer
-  // for each burst of frames. An average-bitrate target would starve them.
+  // for each burst of frames. An average-bitrate target gives them too few bits.
   const bufferBits =
     (videoBitrate + (hasAudio ? AUDIO_BITRATE : 0)) *
     Math.min(MAX_RATE_BUFFER_SECONDS, keptSeconds * MAX_RATE_BUFFER_FRACTION);

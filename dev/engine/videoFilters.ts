@@ -1,11 +1,7 @@
+import type { Size } from '../../src/domain/crop';
 import type { RenderRequest } from '../../src/modules/SilenceEngine';
 import { getColorFilters } from './getColorFilters';
 import type { Track } from './readSourceHeader';
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 /** Applies the pixel aspect ratio, then the rotation. */
 export function getDisplaySize(video: Track): Size {

@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 
+import { computeStats } from '../../src/domain/segments';
 import type {
   RenderRequest,
   RenderResult,
@@ -31,11 +32,7 @@ export async function writeExport(
   reportProgress: (progress: number) => void,
 ): Promise<RenderResult> {
   const { segments, crop, fps, fadeMs, outputPath } = request;
-  const keptSegments = segments.filter(segment => segment.keep);
-  const keptMs = keptSegments.reduce(
-    (sum, { startMs, endMs }) => sum + endMs - startMs,
-    0,
-  );
+  const { keptMs } = computeStats(segments);
   const segmentParameters = [
     segments.length,
     ...segments.flatMap(({ startMs, endMs, keep }) => [startMs, endMs, +keep]),
@@ -64,7 +61,8 @@ export async function writeExport(
       [trackCount, originUs, fadeMs, ...segmentParameters],
       { inputPipeCount: trackCount, outputPipe: audioPipe },
     );
-    const decodeEndMs = (keptSegments.at(-1)?.endMs ?? 0) + DECODE_MARGIN_MS;
+    const lastKeptSegment = segments.findLast(segment => segment.keep);
+    const decodeEndMs = (lastKeptSegment?.endMs ?? 0) + DECODE_MARGIN_MS;
     const interval = { decodeStartMs: 0, decodeEndMs };
     startAudioDecoders(processes, source, interval, splicer.inputPipes);
   }
