@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import type { Project } from '../../domain/project';
 import { getSettings } from '../../domain/records';
@@ -36,6 +36,8 @@ export interface Edit {
   /** Resolves with false, and shows the stored values again, on failure. */
   saveSettings(changes: Partial<EditSettings>): Promise<boolean>;
 }
+
+type Draft = Partial<EditSettings> | null;
 
 interface EditProviderProps {
   project: Project;
@@ -86,7 +88,10 @@ export function EditProvider({
   const storedSettings = useRecords(records =>
     getSettings(records, project.id),
   );
-  const [draft, setDraft] = useState<Partial<EditSettings> | null>(null);
+  // A store renders in the frame of the slider's event; React state, in the next.
+  const [draftStore] = useState(() => createStore<Draft>(() => null));
+  const draft = useStore(draftStore);
+  const setDraft = (changes: Draft): void => draftStore.setState(changes, true);
   const settings = useMemo(
     () => ({ ...storedSettings, ...draft }),
     [storedSettings, draft],
@@ -106,7 +111,9 @@ export function EditProvider({
       services.analysis.updateSettings(project.id, changes),
     );
     // A drag that began during the write keeps its draft.
-    setDraft(latest => (latest === changes ? null : latest));
+    if (draftStore.getState() === changes) {
+      setDraft(null);
+    }
     return isSaved;
   }
 

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { getFractionAtTime } from '../../domain/editor/viewport';
-import type { Plot } from '../../domain/editor/waveformPaths';
+import type { TimeRange } from '../../domain/timeRange';
 import {
   LOOKAHEAD_MS,
   type PlaybackController,
@@ -26,12 +26,16 @@ const EXTRAPOLATION = {
 
 interface PlayheadProps {
   playback: PlaybackController;
-  plot: Plot;
+  viewport: TimeRange;
+  width: number;
 }
 
 /** Moves on the UI thread, and extrapolates between progress events. */
-export function Playhead({ playback, plot }: PlayheadProps): ReactElement {
-  const { viewport, width } = plot;
+export const Playhead = memo(function PlayheadView({
+  playback,
+  viewport,
+  width,
+}: PlayheadProps): ReactElement {
   const timeMs = useSharedValue(playback.state.getState().positionMs);
   useEffect(
     () =>
@@ -57,7 +61,7 @@ export function Playhead({ playback, plot }: PlayheadProps): ReactElement {
       <View style={styles.line} />
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   playhead: {

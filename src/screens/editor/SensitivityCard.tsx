@@ -19,16 +19,38 @@ interface SensitivityCardProps {
   onCalibrate(): void;
 }
 
+function useThresholdText(): string {
+  const { t } = useTranslation();
+  return t('units.db', { value: formatSigned(useEdit().settings.thresholdDb) });
+}
+
+function ThresholdText(): string {
+  return useThresholdText();
+}
+
+function ThresholdSlider({ disabled }: { disabled: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { settings, previewSettings, saveSettings } = useEdit();
+  const valueText = useThresholdText();
+  return (
+    <ValueSlider
+      label={t('editor.sensitivity')}
+      value={settings.thresholdDb}
+      valueText={valueText}
+      range={RANGE}
+      disabled={disabled}
+      onChange={thresholdDb => previewSettings({ thresholdDb })}
+      onCommit={thresholdDb => saveSettings({ thresholdDb })}
+    />
+  );
+}
+
 export function SensitivityCard({
   canAdjust,
   canCalibrate,
   onCalibrate,
 }: SensitivityCardProps): ReactElement {
   const { t } = useTranslation();
-  const { settings, previewSettings, saveSettings } = useEdit();
-  const valueText = t('units.db', {
-    value: formatSigned(settings.thresholdDb),
-  });
   return (
     <Card style={styles.card}>
       <Row isSpread>
@@ -39,7 +61,7 @@ export function SensitivityCard({
             color={canAdjust ? 'accentText' : 'textMuted'}
             isNumeric
           >
-            {valueText}
+            <ThresholdText />
           </AppText>
         </Row>
         <Button
@@ -53,15 +75,7 @@ export function SensitivityCard({
         />
       </Row>
       <View style={styles.slider}>
-        <ValueSlider
-          label={t('editor.sensitivity')}
-          value={settings.thresholdDb}
-          valueText={valueText}
-          range={RANGE}
-          disabled={!canAdjust}
-          onChange={thresholdDb => previewSettings({ thresholdDb })}
-          onCommit={thresholdDb => saveSettings({ thresholdDb })}
-        />
+        <ThresholdSlider disabled={!canAdjust} />
       </View>
       <Row aria-hidden isSpread style={styles.scale}>
         <AppText variant="micro" color="textMuted">

@@ -115,7 +115,11 @@ export function Waveform({
               selectedRange={selectedRange}
             />
           )}
-          <Playhead playback={playback} plot={plot} />
+          <Playhead
+            playback={playback}
+            viewport={viewport}
+            width={size.width}
+          />
         </View>
       </GestureDetector>
       {selectedRange && hasOverlap(selectedRange, viewport) && (
