@@ -169,4 +169,15 @@ describe('after the save permission is refused', () => {
     expectText(SAVED);
     expect(fakes.engine.renderRequests).toHaveLength(1);
   });
+
+  test('saves the kept render although the source is gone', async () => {
+    fakes.permissions.isGranted = true;
+    removeFiles(fakes, '/originals');
+    await tapButton('Back');
+
+    await tapButton('Export');
+    await tapButton('Retry');
+
+    expectText(SAVED);
+  });
 });

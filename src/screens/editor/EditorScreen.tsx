@@ -7,10 +7,12 @@ import { Card, Divider } from '../../components/Card';
 import { RunningExportBanner } from '../../components/RunningExportBanner';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { hasReusableRender } from '../../domain/exportJob';
 import { isExportable, type Project } from '../../domain/project';
+import { findByProjectId } from '../../domain/records';
 import { useIsSourceMissing } from '../../hooks/useIsSourceMissing';
 import { usePlayback } from '../../hooks/usePlayback';
-import { useProject } from '../../hooks/useRecords';
+import { useProject, useRecords } from '../../hooks/useRecords';
 import type { RouteProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { AdvancedSheet } from './AdvancedSheet';
@@ -39,7 +41,13 @@ function Editor({ project }: { project: Project }): ReactElement {
   const hasTimeline =
     project.editSummary !== null &&
     (loudness !== null || failureCode === null || isSourceMissing);
-  const canExport = isExportable(project) && !isSourceMissing;
+  // Saving a kept render needs no source, which the user may delete for space.
+  const hasKeptRender = useRecords(records => {
+    const job = findByProjectId(records.exportJobs, project.id);
+    return job !== undefined && hasReusableRender(job, project);
+  });
+  const canExport =
+    hasKeptRender || (isExportable(project) && !isSourceMissing);
 
   const overlay =
     project.status === 'analyzing' ? (
